@@ -1,0 +1,37 @@
+"""The ASGI layer in front of Django, which serves no Range requests and buffers whole bodies."""
+
+from pathlib import Path
+
+from django.apps import apps
+from django.conf import settings
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.middleware.exceptions import ExceptionMiddleware
+from starlette.routing import Mount, Route, Router
+from starlette.staticfiles import StaticFiles
+from starlette.types import ASGIApp
+
+MULTIPART_OVERHEAD_BYTES = 16 * 1024
+
+
+def build_http_application(django_application: ASGIApp) -> ASGIApp:
+    def limit_body(max_bytes: int) -> ASGIApp:
+        return RequestBodyLimitMiddleware(django_application, max_bytes)
+
+    static_packages: list[str | tuple[str, str]] = [
+        (app.name, "static") for app in apps.get_app_configs() if Path(app.path, "static").is_dir()
+    ]
+    Path(settings.MEDIA_ROOT).mkdir(parents=True, exist_ok=True)
+    router = Router(
+        routes=[
+            Mount(settings.STATIC_URL, StaticFiles(packages=static_packages)),
+            Mount(settings.MEDIA_URL, StaticFiles(directory=settings.MEDIA_ROOT)),
+            Route("/media/{id}/chunks", limit_body(settings.MAX_CHUNK_BYTES)),
+            Route(
+                "/inspections/{id}/report",
+                limit_body(settings.MAX_REPORT_BYTES + MULTIPART_OVERHEAD_BYTES),
+            ),
+        ],
+        default=limit_body(settings.DATA_UPLOAD_MAX_MEMORY_SIZE),
+        redirect_slashes=False,
+    )
+    return ExceptionMiddleware(router)
