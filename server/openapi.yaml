@@ -15,8 +15,54 @@ paths:
           description: No response body
         4XX:
           $ref: '#/components/responses/ApiError'
+  /me/device-token:
+    put:
+      operationId: me_device_token_update
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceTokenRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ApiError'
+    delete:
+      operationId: me_device_token_destroy
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ApiError'
 components:
   schemas:
+    DevicePlatform:
+      enum:
+      - ios
+      - android
+      type: string
+    DeviceTokenRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 255
+        platform:
+          $ref: '#/components/schemas/DevicePlatform'
+      required:
+      - platform
+      - token
     ApiError:
       type: object
       properties:
@@ -33,6 +79,10 @@ components:
       required:
       - code
       - detail
+  securitySchemes:
+    tokenAuth:
+      type: http
+      scheme: bearer
   responses:
     ApiError:
       description: The request was refused.

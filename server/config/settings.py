@@ -1,5 +1,6 @@
 """Production settings. A variable that is read without a default is required at start-up."""
 
+from datetime import timedelta
 from pathlib import Path
 from typing import Any
 from urllib.parse import urlsplit
@@ -119,6 +120,8 @@ CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
         # socket_timeout must exceed the layer's 5 s blocking read, or idle sockets disconnect.
         "CONFIG": {
             "hosts": [{"address": REDIS_URL, "socket_timeout": 15, "max_connections": 2000}],
+            # All sockets of a process share one queue, which drops events past its capacity.
+            "capacity": 20_000,
         },
     },
 }
@@ -134,7 +137,20 @@ CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_REJECT_ON_WORKER_LOST = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_TIMEZONE = TIME_ZONE
-CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {}
+CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "requeue_unpublished_notifications": {
+        "task": "apps.notifications.tasks.requeue_unpublished_notifications",
+        "schedule": timedelta(seconds=30),
+    },
+    "queue_due_reminders": {
+        "task": "apps.notifications.tasks.queue_due_reminders",
+        "schedule": timedelta(minutes=1),
+    },
+    "delete_expired_notifications": {
+        "task": "apps.notifications.tasks.delete_expired_notifications",
+        "schedule": timedelta(hours=1),
+    },
+}
 
 # Files: "public" holds renditions; "private" holds chunks, originals and reports.
 
@@ -196,7 +212,7 @@ RATE_LIMITS: dict[str, str | None] = {
     "listing_view": "3000/hour",
     "uploaded_bytes": "20_000_000_000/day",
     "listing_creation": "200/day",
-    "message": "120/minute",
+    "message": "300/minute",
     "abuse_report": "30/day",
 }
 
@@ -223,6 +239,8 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {
+        "DevicePlatform": "apps.notifications.models.DevicePlatform",
+        "NotificationKind": "apps.notifications.models.NotificationKind",
         "UserRole": "apps.accounts.models.UserRole",
     },
     "POSTPROCESSING_HOOKS": [

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.notifications.views import DeviceTokenView
+
+urlpatterns = [path("me/device-token", DeviceTokenView.as_view())]
