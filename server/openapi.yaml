@@ -44,6 +44,88 @@ paths:
           description: No response body
         4XX:
           $ref: '#/components/responses/ApiError'
+  /media:
+    post:
+      operationId: media_create
+      tags:
+      - media
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MediaCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Media'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /media/{id}:
+    get:
+      operationId: media_retrieve
+      description: Return the upload offset and processing state of the caller's media.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - media
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Media'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /media/{id}/chunks:
+    post:
+      operationId: media_chunks_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          minimum: 0
+        description: Must equal receivedBytes.
+        required: true
+      tags:
+      - media
+      requestBody:
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Media'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
 components:
   schemas:
     DevicePlatform:
@@ -63,6 +145,120 @@ components:
       required:
       - platform
       - token
+    Media:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        listingId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/MediaKind'
+          readOnly: true
+        state:
+          allOf:
+          - $ref: '#/components/schemas/MediaState'
+          readOnly: true
+        errorCode:
+          nullable: true
+          readOnly: true
+          oneOf:
+          - $ref: '#/components/schemas/MediaErrorCode'
+          - $ref: '#/components/schemas/Null'
+        order:
+          type: integer
+          readOnly: true
+        url:
+          type: string
+          nullable: true
+          readOnly: true
+        lowBitrateUrl:
+          type: string
+          nullable: true
+          readOnly: true
+        thumbUrl:
+          type: string
+          nullable: true
+          readOnly: true
+        blurhash:
+          type: string
+          readOnly: true
+        width:
+          type: integer
+          readOnly: true
+          nullable: true
+        height:
+          type: integer
+          readOnly: true
+          nullable: true
+        durationS:
+          type: integer
+          readOnly: true
+          nullable: true
+        sizeBytes:
+          type: integer
+          readOnly: true
+        receivedBytes:
+          type: integer
+          readOnly: true
+      required:
+      - blurhash
+      - durationS
+      - errorCode
+      - height
+      - id
+      - kind
+      - listingId
+      - lowBitrateUrl
+      - order
+      - receivedBytes
+      - sizeBytes
+      - state
+      - thumbUrl
+      - url
+      - width
+    MediaCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/MediaKind'
+        sizeBytes:
+          type: integer
+          minimum: 0
+      required:
+      - kind
+      - sizeBytes
+    MediaErrorCode:
+      enum:
+      - unreadable_file
+      - resolution_too_high
+      - video_too_long
+      - processing_failed
+      - upload_expired
+      type: string
+    MediaKind:
+      enum:
+      - photo
+      - video
+      type: string
+    MediaState:
+      enum:
+      - uploading
+      - ready
+      - failed
+      type: string
+    'Null':
+      enum:
+      - null
     ApiError:
       type: object
       properties:

@@ -150,6 +150,15 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "task": "apps.notifications.tasks.delete_expired_notifications",
         "schedule": timedelta(hours=1),
     },
+    "requeue-pending-media": {
+        "task": "apps.media.services.processing.requeue_pending_media",
+        "schedule": 20,
+    },
+    "delete-tombstoned-files": {
+        "task": "apps.media.services.deletion.delete_tombstoned_files",
+        "schedule": 5 * 60,
+    },
+    "expire-media": {"task": "apps.media.services.expiry.expire_media", "schedule": 60 * 60},
 }
 
 # Files: "public" holds renditions; "private" holds chunks, originals and reports.
@@ -242,6 +251,9 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
         "DevicePlatform": "apps.notifications.models.DevicePlatform",
         "NotificationKind": "apps.notifications.models.NotificationKind",
         "UserRole": "apps.accounts.models.UserRole",
+        "MediaErrorCode": "apps.media.errors.MediaErrorCode",
+        "MediaKind": "apps.media.models.MediaKind",
+        "MediaState": "apps.media.models.MediaState",
     },
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",

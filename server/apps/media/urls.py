@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.media.views import MediaChunkView, MediaCreateView, MediaDetailView
+
+urlpatterns = [
+    path("media", MediaCreateView.as_view()),
+    path("media/<uuid:pk>", MediaDetailView.as_view()),
+    path("media/<uuid:pk>/chunks", MediaChunkView.as_view()),
+]
