@@ -3,11 +3,14 @@ from uuid import uuid4
 
 import hypothesis
 import pytest
+from django.apps import apps
 from rest_framework.test import APIClient
 
 from apps.accounts.tests.factories import UserFactory
 from apps.accounts.tokens import issue_token
 from apps.core.tests.fake_sms import FakeSmsBackend
+from apps.geo.bundled_cities import create_bundled_cities
+from apps.geo.models import City
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, max_examples=50)
 hypothesis.settings.load_profile("seeded")
@@ -21,6 +24,13 @@ def _isolate_state(db, settings, tmp_path):
     settings.STORAGES = storages
     settings.MEDIA_ROOT = tmp_path / "public"
     settings.REDIS_KEY_PREFIX = f"test:{uuid4()}"
+
+
+@pytest.fixture(autouse=True)
+def _restore_bundled_cities(db):
+    """A transactional test flushes every table, including the rows that migrations created."""
+    if not City.objects.exists():
+        create_bundled_cities(apps)
 
 
 @pytest.fixture

@@ -3,6 +3,87 @@ info:
   title: Laqta API
   version: 1.0.0
 paths:
+  /cities:
+    get:
+      operationId: cities_list
+      description: Enabled cities, largest first.
+      tags:
+      - cities
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/City'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /cities/{id}/districts:
+    get:
+      operationId: cities_districts_list
+      description: Districts of an enabled city.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - cities
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/District'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /geo/resolve:
+    get:
+      operationId: geo_resolve_retrieve
+      description: The city and district of a pin, or 422 area_not_covered.
+      parameters:
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        required: true
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        required: true
+      tags:
+      - geo
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ResolvedLocation'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
   /health:
     get:
       operationId: health_retrieve
@@ -128,6 +209,50 @@ paths:
           $ref: '#/components/responses/ApiError'
 components:
   schemas:
+    City:
+      type: object
+      properties:
+        id:
+          type: string
+          readOnly: true
+          pattern: ^[-a-zA-Z0-9_]+$
+        nameAr:
+          type: string
+          readOnly: true
+          title: Arabic name
+        nameEn:
+          type: string
+          readOnly: true
+          title: English name
+        enabled:
+          type: boolean
+          readOnly: true
+          description: A disabled city hides its listings and accepts no new ones.
+        lat:
+          type: number
+          format: double
+          readOnly: true
+          title: Centre latitude
+        lng:
+          type: number
+          format: double
+          readOnly: true
+          title: Centre longitude
+        bbox:
+          type: array
+          items:
+            type: number
+            format: double
+          readOnly: true
+          description: West, south, east, north.
+      required:
+      - bbox
+      - enabled
+      - id
+      - lat
+      - lng
+      - nameAr
+      - nameEn
     DevicePlatform:
       enum:
       - ios
@@ -145,6 +270,37 @@ components:
       required:
       - platform
       - token
+    District:
+      type: object
+      properties:
+        id:
+          type: string
+          readOnly: true
+          pattern: ^[-a-zA-Z0-9_]+$
+        cityId:
+          type: string
+          readOnly: true
+        nameAr:
+          type: string
+          readOnly: true
+          title: Arabic name
+        nameEn:
+          type: string
+          readOnly: true
+          title: English name
+        bbox:
+          type: array
+          items:
+            type: number
+            format: double
+          readOnly: true
+          description: West, south, east, north.
+      required:
+      - bbox
+      - cityId
+      - id
+      - nameAr
+      - nameEn
     Media:
       type: object
       properties:
@@ -259,6 +415,16 @@ components:
     'Null':
       enum:
       - null
+    ResolvedLocation:
+      type: object
+      properties:
+        cityId:
+          type: string
+        districtId:
+          type: string
+      required:
+      - cityId
+      - districtId
     ApiError:
       type: object
       properties:

@@ -1,0 +1,34 @@
+from typing import Any
+
+from django.contrib import admin
+from django.http import HttpRequest
+
+from apps.geo.models import City, District
+
+
+class ImportedModelAdmin(admin.ModelAdmin[Any]):
+    """Rows come from import_districts, with their boundaries, and listings refer to them."""
+
+    readonly_fields = ["id", "bbox"]
+    search_fields = ["id", "name_ar", "name_en"]
+    ordering = ["id"]
+
+    def has_add_permission(self, request: HttpRequest) -> bool:
+        return False
+
+    def has_delete_permission(self, request: HttpRequest, obj: Any = None) -> bool:
+        return False
+
+
+@admin.register(City)
+class CityAdmin(ImportedModelAdmin):
+    list_display = ["id", "name_ar", "name_en", "enabled"]
+    list_editable = ["enabled"]
+    list_filter = ["enabled"]
+
+
+@admin.register(District)
+class DistrictAdmin(ImportedModelAdmin):
+    list_display = ["id", "name_ar", "name_en", "city"]
+    list_filter = ["city"]
+    readonly_fields = [*ImportedModelAdmin.readonly_fields, "city"]
