@@ -17,14 +17,9 @@ def build_http_application(django_application: ASGIApp) -> ASGIApp:
     def limit_body(max_bytes: int) -> ASGIApp:
         return RequestBodyLimitMiddleware(django_application, max_bytes)
 
-    static_packages: list[str | tuple[str, str]] = [
-        (app.name, "static") for app in apps.get_app_configs() if Path(app.path, "static").is_dir()
-    ]
-    Path(settings.MEDIA_ROOT).mkdir(parents=True, exist_ok=True)
     router = Router(
         routes=[
-            Mount(settings.STATIC_URL, StaticFiles(packages=static_packages)),
-            Mount(settings.MEDIA_URL, StaticFiles(directory=settings.MEDIA_ROOT)),
+            *_build_file_mounts(),
             Route("/media/{id}/chunks", limit_body(settings.MAX_CHUNK_BYTES)),
             Route(
                 "/inspections/{id}/report",
@@ -35,3 +30,14 @@ def build_http_application(django_application: ASGIApp) -> ASGIApp:
         redirect_slashes=False,
     )
     return ExceptionMiddleware(router)
+
+
+def _build_file_mounts() -> list[Mount]:
+    static_packages: list[str | tuple[str, str]] = [
+        (app.name, "static") for app in apps.get_app_configs() if Path(app.path, "static").is_dir()
+    ]
+    mounts = [Mount(settings.STATIC_URL, StaticFiles(packages=static_packages))]
+    if not settings.USE_S3:
+        Path(settings.MEDIA_ROOT).mkdir(parents=True, exist_ok=True)
+        mounts.append(Mount(settings.MEDIA_URL, StaticFiles(directory=settings.MEDIA_ROOT)))
+    return mounts

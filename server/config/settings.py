@@ -1,23 +1,29 @@
-"""Production settings. A variable that is read without a default is required at start-up."""
+"""Production settings, read from the environment. docs/deployment.md lists the variables."""
 
+import os
 from datetime import timedelta
 from pathlib import Path
 from typing import Any
 from urllib.parse import urlsplit
 
 import django_stubs_ext
-import environ
+from django.core.exceptions import ImproperlyConfigured
+
+from config.environment import env, require_variables
 
 # Makes Django's generic classes, such as ModelAdmin[User], subscriptable at run time.
 django_stubs_ext.monkeypatch()
 
-env = environ.Env()
+require_variables(
+    "SECRET_KEY", "PUBLIC_URL", "DATABASE_URL", "REDIS_URL", "EMAIL_URL", "DEFAULT_FROM_EMAIL"
+)
 
 BASE_DIR = Path(__file__).resolve().parent.parent
 
 # Security
 
-SECRET_KEY: str = env.str("SECRET_KEY")
+# env.str would read a key that starts with "$" as the name of another variable.
+SECRET_KEY = os.environ["SECRET_KEY"]
 PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
 ALLOWED_HOSTS: list[str] = env.list("ALLOWED_HOSTS", default=[urlsplit(PUBLIC_URL).hostname])
 CSRF_COOKIE_SECURE = True
@@ -27,6 +33,9 @@ SECURE_REDIRECT_EXEMPT = [r"^health$"]
 SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
 SECURE_HSTS_INCLUDE_SUBDOMAINS = True
 SECURE_HSTS_PRELOAD = True
+# At 0 the X-Forwarded-* headers are ignored, so a client cannot choose its own throttle key.
+NUM_PROXIES: int = env.int("NUM_PROXIES", default=0)
+SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https") if NUM_PROXIES else None
 
 AUTH_USER_MODEL = "accounts.User"
 AUTH_PASSWORD_VALIDATORS = [
@@ -179,7 +188,11 @@ STORAGES: dict[str, dict[str, Any]] = {
     },
     "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
 }
-if "S3_PUBLIC_BUCKET" in env:
+USE_S3 = "S3_PUBLIC_BUCKET" in env or "S3_PRIVATE_BUCKET" in env
+if USE_S3:
+    require_variables("S3_PUBLIC_BUCKET", "S3_PRIVATE_BUCKET")
+    if env.str("S3_PUBLIC_BUCKET") == env.str("S3_PRIVATE_BUCKET"):
+        raise ImproperlyConfigured("S3_PRIVATE_BUCKET must differ from S3_PUBLIC_BUCKET.")
     # boto3 reads the endpoint, region and credentials from its own AWS_* variables.
     STORAGES["public"] = {
         "BACKEND": "storages.backends.s3.S3Storage",
@@ -188,7 +201,8 @@ if "S3_PUBLIC_BUCKET" in env:
             "custom_domain": env.str("CDN_DOMAIN", default=None),
             # A signed URL would expire inside a cached feed.
             "querystring_auth": False,
-            "object_parameters": {"CacheControl": "public, max-age=31536000, immutable"},
+            # s-maxage bounds how long the CDN serves a rendition after its deletion.
+            "object_parameters": {"CacheControl": "max-age=31536000, s-maxage=86400, immutable"},
         },
     }
     STORAGES["private"] = {
@@ -205,6 +219,14 @@ DEFAULT_FROM_EMAIL: str = env.str("DEFAULT_FROM_EMAIL")
 SMPP_URL: str = env.str("SMPP_URL", default="")
 SMS_BACKEND = "apps.core.smpp.SmppBackend" if SMPP_URL else ""
 SMS_SENDER_ID: str = env.str("SMS_SENDER_ID", default="Laqta")
+
+# Shared links
+
+APP_ID: str = env.str("APP_ID", default="sa.laqta.app")
+APPLE_TEAM_ID: str = env.str("APPLE_TEAM_ID", default="")
+ANDROID_CERT_FINGERPRINTS: list[str] = env.list("ANDROID_CERT_FINGERPRINTS", default=[])
+APP_STORE_URL: str = env.str("APP_STORE_URL", default="")
+PLAY_STORE_URL: str = env.str("PLAY_STORE_URL", default="")
 
 # API
 
@@ -236,8 +258,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "DEFAULT_METADATA_CLASS": None,
     "EXCEPTION_HANDLER": "apps.core.exception_handler.handle_exception",
-    # At 0, X-Forwarded-For is ignored, so a client cannot choose its own throttle key.
-    "NUM_PROXIES": env.int("NUM_PROXIES", default=0),
+    "NUM_PROXIES": NUM_PROXIES,
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
 }
 JSON_CAMEL_CASE = {"JSON_UNDERSCOREIZE": {"no_underscore_before_number": True}}
