@@ -1,8 +1,14 @@
 #!/usr/bin/env python
 import os
+import sys
 
+from django.core.exceptions import ImproperlyConfigured
 from django.core.management import execute_from_command_line
 
 if __name__ == "__main__":
     os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
-    execute_from_command_line()
+    try:
+        execute_from_command_line()
+    except ImproperlyConfigured as error:
+        # The message names the missing variable or library; a traceback would bury it.
+        sys.exit(f"ImproperlyConfigured: {error}")

@@ -3,6 +3,58 @@ info:
   title: Laqta API
   version: 1.0.0
 paths:
+  /auth/request-code:
+    post:
+      operationId: auth_request_code_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OneTimeCodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /auth/sign-out:
+    post:
+      operationId: auth_sign_out_create
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /auth/verify:
+    post:
+      operationId: auth_verify_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
   /cities:
     get:
       operationId: cities_list
@@ -96,6 +148,42 @@ paths:
           description: No response body
         4XX:
           $ref: '#/components/responses/ApiError'
+  /me:
+    get:
+      operationId: me_retrieve
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+    patch:
+      operationId: me_partial_update
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUserUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
   /me/device-token:
     put:
       operationId: me_device_token_update
@@ -123,6 +211,28 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /me/phone:
+    put:
+      operationId: me_phone_update
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PhoneChangeRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
   /media:
@@ -270,6 +380,11 @@ components:
       required:
       - platform
       - token
+    Digits:
+      enum:
+      - latin
+      - arabic
+      type: string
     District:
       type: object
       properties:
@@ -301,6 +416,11 @@ components:
       - id
       - nameAr
       - nameEn
+    Locale:
+      enum:
+      - ar
+      - en
+      type: string
     Media:
       type: object
       properties:
@@ -415,6 +535,47 @@ components:
     'Null':
       enum:
       - null
+    OneTimeCodeRequest:
+      type: object
+      properties:
+        identifier:
+          type: string
+          minLength: 1
+          maxLength: 254
+        locale:
+          allOf:
+          - $ref: '#/components/schemas/Locale'
+          default: ar
+      required:
+      - identifier
+    PatchedUserUpdateRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 60
+        locale:
+          $ref: '#/components/schemas/Locale'
+        theme:
+          $ref: '#/components/schemas/Theme'
+        digits:
+          $ref: '#/components/schemas/Digits'
+        fallbackNotificationsEnabled:
+          type: boolean
+          description: Send unacknowledged notifications by email or SMS.
+    PhoneChangeRequest:
+      type: object
+      properties:
+        phone:
+          type: string
+          minLength: 1
+        code:
+          type: string
+          minLength: 1
+      required:
+      - code
+      - phone
     ResolvedLocation:
       type: object
       properties:
@@ -425,6 +586,98 @@ components:
       required:
       - cityId
       - districtId
+    Session:
+      type: object
+      properties:
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - token
+      - user
+    SignInRequest:
+      type: object
+      properties:
+        identifier:
+          type: string
+          minLength: 1
+          maxLength: 254
+        locale:
+          allOf:
+          - $ref: '#/components/schemas/Locale'
+          default: ar
+        code:
+          type: string
+          minLength: 1
+      required:
+      - code
+      - identifier
+    Theme:
+      enum:
+      - system
+      - light
+      - dark
+      type: string
+    User:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        displayName:
+          type: string
+          readOnly: true
+        phone:
+          type: string
+          readOnly: true
+          nullable: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+          nullable: true
+        role:
+          allOf:
+          - $ref: '#/components/schemas/UserRole'
+          readOnly: true
+        locale:
+          allOf:
+          - $ref: '#/components/schemas/Locale'
+          readOnly: true
+        theme:
+          allOf:
+          - $ref: '#/components/schemas/Theme'
+          readOnly: true
+        digits:
+          allOf:
+          - $ref: '#/components/schemas/Digits'
+          readOnly: true
+        fallbackNotificationsEnabled:
+          type: boolean
+          readOnly: true
+          description: Send unacknowledged notifications by email or SMS.
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - digits
+      - displayName
+      - email
+      - fallbackNotificationsEnabled
+      - id
+      - locale
+      - phone
+      - role
+      - theme
+    UserRole:
+      enum:
+      - user
+      - coordinator
+      type: string
     ApiError:
       type: object
       properties:

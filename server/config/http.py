@@ -1,21 +1,24 @@
 """The ASGI layer in front of Django, which serves no Range requests and buffers whole bodies."""
 
 from pathlib import Path
+from typing import cast
 
 from django.apps import apps
 from django.conf import settings
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from django.core.handlers.asgi import ASGIHandler
 from starlette.middleware.exceptions import ExceptionMiddleware
 from starlette.routing import Mount, Route, Router
 from starlette.staticfiles import StaticFiles
 from starlette.types import ASGIApp
 
+from apps.core.body_limit import BodyLimitMiddleware
+
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 
-def build_http_application(django_application: ASGIApp) -> ASGIApp:
+def build_http_application(django_application: ASGIHandler) -> ASGIApp:
     def limit_body(max_bytes: int) -> ASGIApp:
-        return RequestBodyLimitMiddleware(django_application, max_bytes)
+        return BodyLimitMiddleware(cast(ASGIApp, django_application), max_bytes)
 
     router = Router(
         routes=[

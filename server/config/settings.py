@@ -147,6 +147,7 @@ CELERY_TASK_REJECT_ON_WORKER_LOST = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_TIMEZONE = TIME_ZONE
 CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "delete-stale-codes": {"task": "apps.accounts.tasks.delete_stale_codes", "schedule": 3600},
     "requeue_unpublished_notifications": {
         "task": "apps.notifications.tasks.requeue_unpublished_notifications",
         "schedule": timedelta(seconds=30),
@@ -219,6 +220,8 @@ DEFAULT_FROM_EMAIL: str = env.str("DEFAULT_FROM_EMAIL")
 SMPP_URL: str = env.str("SMPP_URL", default="")
 SMS_BACKEND = "apps.core.smpp.SmppBackend" if SMPP_URL else ""
 SMS_SENDER_ID: str = env.str("SMS_SENDER_ID", default="Laqta")
+# Anyone can request a code, so SMS to further countries is opt-in: it invites toll fraud.
+SMS_PHONE_PREFIXES: list[str] = env.list("SMS_PHONE_PREFIXES", default=["+966"])
 
 # Shared links
 
@@ -251,7 +254,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["apps.accounts.authentication.BearerTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_THROTTLE_CLASSES": ["apps.core.throttling.ScopedThrottle"],
-    "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["apps.core.parsers.CamelCaseJSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
     "DEFAULT_FILTER_BACKENDS": ["django_filters.rest_framework.DjangoFilterBackend"],
     "DEFAULT_PAGINATION_CLASS": "apps.core.pagination.KeysetPagination",

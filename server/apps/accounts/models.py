@@ -8,9 +8,14 @@ from django.contrib.auth.models import PermissionsMixin
 from django.db import models
 from django.db.models import F, Q
 from django.utils import timezone
+from django.utils.crypto import salted_hmac
 
 from apps.core.models import UUIDModel
 from apps.core.normalization import normalize_email
+
+CODE_LENGTH = 6
+MAX_DISPLAY_NAME_LENGTH = 60
+MAX_IDENTIFIER_LENGTH = 254
 
 
 class UserRole(models.TextChoices):
@@ -48,7 +53,7 @@ class UserManager(BaseUserManager["User"]):
 
 
 class User(UUIDModel, AbstractBaseUser, PermissionsMixin):
-    display_name = models.CharField(max_length=60, blank=True)
+    display_name = models.CharField(max_length=MAX_DISPLAY_NAME_LENGTH, blank=True)
     phone = models.CharField(max_length=16, unique=True, null=True, blank=True)
     email = models.EmailField(unique=True, null=True, blank=True)
     role = models.CharField(max_length=16, choices=UserRole, default=UserRole.USER)
@@ -103,18 +108,29 @@ class AuthToken(UUIDModel):
         return f"auth_token.{self.id}"
 
 
+class OneTimeCodeQuerySet(models.QuerySet["OneTimeCode"]):
+    def find_unexpired(self, identifier: str) -> "OneTimeCode | None":
+        return self.filter(identifier=identifier, expires_at__gt=timezone.now()).first()
+
+
 class OneTimeCode(models.Model):
     """The current code of a phone or email. Its row lock serializes requests and attempts."""
 
-    identifier = models.CharField(max_length=254, primary_key=True)
+    identifier = models.CharField(max_length=MAX_IDENTIFIER_LENGTH, primary_key=True)
     code_digest = models.CharField(max_length=64)
     expires_at = models.DateTimeField(default=timezone.now)
     attempt_count = models.PositiveSmallIntegerField(default=0)
     request_count = models.PositiveIntegerField(default=0)
     request_window_ends_at = models.DateTimeField(default=timezone.now)
 
+    objects = OneTimeCodeQuerySet.as_manager()
+
     def __str__(self) -> str:
         return self.identifier
+
+    def hash_code(self, code: str) -> str:
+        # A million codes are quick to enumerate, so the digest is keyed with SECRET_KEY.
+        return salted_hmac(f"code:{self.identifier}", code, algorithm="sha256").hexdigest()
 
 
 class UserBlockQuerySet(models.QuerySet["UserBlock"]):

@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.accounts import views
+
+urlpatterns = [
+    path("auth/request-code", views.RequestCodeView.as_view()),
+    path("auth/verify", views.SignInView.as_view()),
+    path("auth/sign-out", views.SignOutView.as_view()),
+    path("me", views.MeView.as_view()),
+    path("me/phone", views.MyPhoneView.as_view()),
+]

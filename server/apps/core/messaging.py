@@ -20,7 +20,9 @@ def is_email(recipient: str) -> bool:
 
 
 def can_send_to(recipient: str) -> bool:
-    return is_email(recipient) or bool(settings.SMS_BACKEND)
+    if is_email(recipient):
+        return True
+    return bool(settings.SMS_BACKEND) and recipient.startswith(tuple(settings.SMS_PHONE_PREFIXES))
 
 
 def send_text(recipient: str, *, subject: str, text: str) -> None:

@@ -5,6 +5,10 @@ import unicodedata
 import phonenumbers
 
 DEFAULT_PHONE_REGION = "SA"
+MOBILE_PHONE_TYPES = {
+    phonenumbers.PhoneNumberType.MOBILE,
+    phonenumbers.PhoneNumberType.FIXED_LINE_OR_MOBILE,
+}
 
 
 def remove_format_characters(text: str) -> str:
@@ -24,12 +28,16 @@ def normalize_phone(text: str) -> str | None:
     if any(character.isalpha() for character in text):
         return None
     try:
-        number = phonenumbers.parse(normalize_digits(text), DEFAULT_PHONE_REGION)
+        number = phonenumbers.parse("".join(normalize_digits(text).split()), DEFAULT_PHONE_REGION)
     except phonenumbers.NumberParseException:
         return None
     if not phonenumbers.is_valid_number(number):
         return None
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+
+
+def is_mobile_phone(phone: str) -> bool:
+    return phonenumbers.number_type(phonenumbers.parse(phone)) in MOBILE_PHONE_TYPES
 
 
 def normalize_email(text: str) -> str:

@@ -38,7 +38,7 @@ class Command(BaseCommand):
 
 
 def open_connection(database_name: str) -> psycopg.Connection[Any]:
-    parameters = connection.get_connection_params() | {"dbname": database_name}
+    parameters: dict[str, Any] = connection.get_connection_params() | {"dbname": database_name}
     return psycopg.connect(**parameters, autocommit=True)
 
 
