@@ -101,6 +101,65 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
+  /favourites:
+    get:
+      operationId: favourites_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      tags:
+      - favourites
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedListingList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /favourites/{listing_id}:
+    put:
+      operationId: favourites_update
+      parameters:
+      - in: path
+        name: listingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - favourites
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ApiError'
+    delete:
+      operationId: favourites_destroy
+      parameters:
+      - in: path
+        name: listingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - favourites
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ApiError'
   /geo/resolve:
     get:
       operationId: geo_resolve_retrieve
@@ -146,6 +205,526 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /listings:
+    get:
+      operationId: listings_list
+      parameters:
+      - in: query
+        name: areaMax
+        schema:
+          type: integer
+      - in: query
+        name: areaMin
+        schema:
+          type: integer
+      - in: query
+        name: bbox
+        schema:
+          type: string
+      - in: query
+        name: bedrooms
+        schema:
+          type: integer
+      - in: query
+        name: cityId
+        schema:
+          type: string
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: districtId
+        schema:
+          type: array
+          items:
+            type: string
+        explode: true
+        style: form
+      - in: query
+        name: ownerId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: priceMax
+        schema:
+          type: integer
+      - in: query
+        name: priceMin
+        schema:
+          type: integer
+      - in: query
+        name: purpose
+        schema:
+          type: string
+          enum:
+          - rent
+          - sale
+      - in: query
+        name: sort
+        schema:
+          type: string
+          enum:
+          - newest
+          - price_asc
+          - price_desc
+      - in: query
+        name: type
+        schema:
+          type: array
+          items:
+            type: string
+            enum:
+            - apartment
+            - duplex
+            - land
+            - shop
+            - villa
+        explode: true
+        style: form
+      tags:
+      - listings
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedListingList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+    post:
+      operationId: listings_create
+      tags:
+      - listings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ListingCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Listing'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /listings/{listing_id}:
+    get:
+      operationId: listings_retrieve
+      parameters:
+      - in: path
+        name: listingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - listings
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Listing'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+    patch:
+      operationId: listings_partial_update
+      parameters:
+      - in: path
+        name: listingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - listings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedListingUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Listing'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+    delete:
+      operationId: listings_destroy
+      parameters:
+      - in: path
+        name: listingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - listings
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /listings/{listing_id}/phone:
+    get:
+      operationId: listings_phone_retrieve
+      parameters:
+      - in: path
+        name: listingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - listings
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ListingPhone'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /listings/{listing_id}/stats:
+    get:
+      operationId: listings_stats_retrieve
+      parameters:
+      - in: path
+        name: listingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - listings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ListingStats'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /listings/{listing_id}/view:
+    post:
+      operationId: listings_view_create
+      parameters:
+      - in: path
+        name: listingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - listings
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /listings/count:
+    get:
+      operationId: listings_count_retrieve
+      parameters:
+      - in: query
+        name: areaMax
+        schema:
+          type: integer
+      - in: query
+        name: areaMin
+        schema:
+          type: integer
+      - in: query
+        name: bbox
+        schema:
+          type: string
+      - in: query
+        name: bedrooms
+        schema:
+          type: integer
+      - in: query
+        name: cityId
+        schema:
+          type: string
+      - in: query
+        name: districtId
+        schema:
+          type: array
+          items:
+            type: string
+        explode: true
+        style: form
+      - in: query
+        name: ownerId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: priceMax
+        schema:
+          type: integer
+      - in: query
+        name: priceMin
+        schema:
+          type: integer
+      - in: query
+        name: purpose
+        schema:
+          type: string
+          enum:
+          - rent
+          - sale
+      - in: query
+        name: type
+        schema:
+          type: array
+          items:
+            type: string
+            enum:
+            - apartment
+            - duplex
+            - land
+            - shop
+            - villa
+        explode: true
+        style: form
+      tags:
+      - listings
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ListingCount'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /listings/map:
+    get:
+      operationId: listings_map_retrieve
+      parameters:
+      - in: query
+        name: areaMax
+        schema:
+          type: integer
+      - in: query
+        name: areaMin
+        schema:
+          type: integer
+      - in: query
+        name: bbox
+        schema:
+          type: string
+        required: true
+      - in: query
+        name: bedrooms
+        schema:
+          type: integer
+      - in: query
+        name: cityId
+        schema:
+          type: string
+      - in: query
+        name: districtId
+        schema:
+          type: array
+          items:
+            type: string
+        explode: true
+        style: form
+      - in: query
+        name: ownerId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: priceMax
+        schema:
+          type: integer
+      - in: query
+        name: priceMin
+        schema:
+          type: integer
+      - in: query
+        name: purpose
+        schema:
+          type: string
+          enum:
+          - rent
+          - sale
+      - in: query
+        name: type
+        schema:
+          type: array
+          items:
+            type: string
+            enum:
+            - apartment
+            - duplex
+            - land
+            - shop
+            - villa
+        explode: true
+        style: form
+      - in: query
+        name: zoom
+        schema:
+          type: number
+          format: double
+          maximum: 24
+          minimum: 0
+        required: true
+      tags:
+      - listings
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MapMarkers'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /listings/nearby:
+    get:
+      operationId: listings_nearby_list
+      parameters:
+      - in: query
+        name: areaMax
+        schema:
+          type: integer
+      - in: query
+        name: areaMin
+        schema:
+          type: integer
+      - in: query
+        name: bbox
+        schema:
+          type: string
+      - in: query
+        name: bedrooms
+        schema:
+          type: integer
+      - in: query
+        name: cityId
+        schema:
+          type: string
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: districtId
+        schema:
+          type: array
+          items:
+            type: string
+        explode: true
+        style: form
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        required: true
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        required: true
+      - in: query
+        name: ownerId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: priceMax
+        schema:
+          type: integer
+      - in: query
+        name: priceMin
+        schema:
+          type: integer
+      - in: query
+        name: purpose
+        schema:
+          type: string
+          enum:
+          - rent
+          - sale
+      - in: query
+        name: type
+        schema:
+          type: array
+          items:
+            type: string
+            enum:
+            - apartment
+            - duplex
+            - land
+            - shop
+            - villa
+        explode: true
+        style: form
+      tags:
+      - listings
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNearbyListingList'
+          description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
   /me:
@@ -211,6 +790,54 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /me/listings:
+    get:
+      operationId: me_listings_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - active
+          - draft
+          - paused
+          - processing
+          - removed
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedListingList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /me/listings/totals:
+    get:
+      operationId: me_listings_totals_retrieve
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnerTotals'
+          description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
   /me/phone:
@@ -363,6 +990,25 @@ components:
       - lng
       - nameAr
       - nameEn
+    CitySummary:
+      type: object
+      properties:
+        id:
+          type: string
+          readOnly: true
+          pattern: ^[-a-zA-Z0-9_]+$
+        nameAr:
+          type: string
+          readOnly: true
+          title: Arabic name
+        nameEn:
+          type: string
+          readOnly: true
+          title: English name
+      required:
+      - id
+      - nameAr
+      - nameEn
     DevicePlatform:
       enum:
       - ios
@@ -416,11 +1062,395 @@ components:
       - id
       - nameAr
       - nameEn
+    DistrictSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          readOnly: true
+          pattern: ^[-a-zA-Z0-9_]+$
+        nameAr:
+          type: string
+          readOnly: true
+          title: Arabic name
+        nameEn:
+          type: string
+          readOnly: true
+          title: English name
+      required:
+      - id
+      - nameAr
+      - nameEn
+    Listing:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        ownerId:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          allOf:
+          - $ref: '#/components/schemas/ListingType'
+          readOnly: true
+        purpose:
+          allOf:
+          - $ref: '#/components/schemas/ListingPurpose'
+          readOnly: true
+        rentPeriod:
+          readOnly: true
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/RentPeriod'
+          - $ref: '#/components/schemas/Null'
+        priceSar:
+          type: integer
+          readOnly: true
+        city:
+          allOf:
+          - $ref: '#/components/schemas/CitySummary'
+          readOnly: true
+        district:
+          allOf:
+          - $ref: '#/components/schemas/DistrictSummary'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ListingStatus'
+          readOnly: true
+        showPhone:
+          type: boolean
+          readOnly: true
+        areaM2:
+          type: integer
+          readOnly: true
+        bedrooms:
+          type: integer
+          readOnly: true
+          nullable: true
+        bathrooms:
+          type: integer
+          readOnly: true
+          nullable: true
+        cityId:
+          type: string
+          readOnly: true
+        districtId:
+          type: string
+          readOnly: true
+        lat:
+          type: number
+          format: double
+          readOnly: true
+        lng:
+          type: number
+          format: double
+          readOnly: true
+        description:
+          type: string
+          readOnly: true
+        adLicenseNumber:
+          type: string
+          readOnly: true
+          nullable: true
+        owner:
+          allOf:
+          - $ref: '#/components/schemas/PublicUser'
+          readOnly: true
+        media:
+          type: array
+          items:
+            $ref: '#/components/schemas/Media'
+          readOnly: true
+        viewCount:
+          type: integer
+          readOnly: true
+        likeCount:
+          type: integer
+          readOnly: true
+        isFavourite:
+          type: boolean
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          description: The last edit. Counters and processing do not change it.
+        activatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          description: The first activation. "Newest" sorts by this.
+      required:
+      - activatedAt
+      - adLicenseNumber
+      - areaM2
+      - bathrooms
+      - bedrooms
+      - city
+      - cityId
+      - createdAt
+      - description
+      - district
+      - districtId
+      - id
+      - isFavourite
+      - lat
+      - likeCount
+      - lng
+      - media
+      - owner
+      - ownerId
+      - priceSar
+      - purpose
+      - rentPeriod
+      - showPhone
+      - status
+      - type
+      - updatedAt
+      - viewCount
+    ListingCount:
+      type: object
+      properties:
+        listingCount:
+          type: integer
+        isCapped:
+          type: boolean
+      required:
+      - isCapped
+      - listingCount
+    ListingCreateRequest:
+      type: object
+      description: Checks each field alone. apps.listings.rules checks the fields
+        against each other.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          $ref: '#/components/schemas/ListingType'
+        purpose:
+          $ref: '#/components/schemas/ListingPurpose'
+        rentPeriod:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/RentPeriod'
+          - $ref: '#/components/schemas/Null'
+        priceSar:
+          type: integer
+          maximum: 1000000000
+          minimum: 1
+        areaM2:
+          type: integer
+          maximum: 1000000
+          minimum: 10
+        bedrooms:
+          type: integer
+          maximum: 20
+          minimum: 0
+          nullable: true
+        bathrooms:
+          type: integer
+          maximum: 20
+          minimum: 0
+          nullable: true
+        cityId:
+          type: string
+          minLength: 1
+        districtId:
+          type: string
+          minLength: 1
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        description:
+          type: string
+          maxLength: 2000
+        adLicenseNumber:
+          nullable: true
+          oneOf:
+          - type: string
+            pattern: ^[0-9A-Za-z/-]*$
+            maxLength: 30
+          - type: string
+            maxLength: 0
+        showPhone:
+          type: boolean
+        mediaIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - areaM2
+      - cityId
+      - districtId
+      - lat
+      - lng
+      - mediaIds
+      - priceSar
+      - purpose
+      - type
+    ListingPhone:
+      type: object
+      properties:
+        phone:
+          type: string
+      required:
+      - phone
+    ListingPurpose:
+      enum:
+      - sale
+      - rent
+      type: string
+    ListingStatDay:
+      type: object
+      properties:
+        day:
+          type: string
+          format: date
+          readOnly: true
+        views:
+          type: integer
+          readOnly: true
+        likes:
+          type: integer
+          readOnly: true
+      required:
+      - day
+      - likes
+      - views
+    ListingStats:
+      type: object
+      properties:
+        viewCount:
+          type: integer
+        likeCount:
+          type: integer
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/ListingStatDay'
+      required:
+      - days
+      - likeCount
+      - viewCount
+    ListingStatus:
+      enum:
+      - draft
+      - processing
+      - active
+      - paused
+      - removed
+      type: string
+    ListingType:
+      enum:
+      - apartment
+      - villa
+      - duplex
+      - land
+      - shop
+      type: string
     Locale:
       enum:
       - ar
       - en
       type: string
+    MapCluster:
+      type: object
+      properties:
+        id:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        listingCount:
+          type: integer
+        bbox:
+          type: array
+          items:
+            type: number
+            format: double
+          description: West, south, east and north bounds of the cluster's listings.
+          maxItems: 4
+          minItems: 4
+        isSinglePoint:
+          type: boolean
+          description: Zooming in cannot split the cluster. List it with GET /listings?bbox=.
+      required:
+      - bbox
+      - id
+      - isSinglePoint
+      - lat
+      - listingCount
+      - lng
+    MapMarkers:
+      type: object
+      properties:
+        clusters:
+          type: array
+          items:
+            $ref: '#/components/schemas/MapCluster'
+        pins:
+          type: array
+          items:
+            $ref: '#/components/schemas/MapPin'
+      required:
+      - clusters
+      - pins
+    MapPin:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        lat:
+          type: number
+          format: double
+          readOnly: true
+        lng:
+          type: number
+          format: double
+          readOnly: true
+        priceSar:
+          type: integer
+          readOnly: true
+        purpose:
+          allOf:
+          - $ref: '#/components/schemas/ListingPurpose'
+          readOnly: true
+        rentPeriod:
+          readOnly: true
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/RentPeriod'
+          - $ref: '#/components/schemas/Null'
+      required:
+      - id
+      - lat
+      - lng
+      - priceSar
+      - purpose
+      - rentPeriod
     Media:
       type: object
       properties:
@@ -532,6 +1562,147 @@ components:
       - ready
       - failed
       type: string
+    NearbyListing:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        ownerId:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          allOf:
+          - $ref: '#/components/schemas/ListingType'
+          readOnly: true
+        purpose:
+          allOf:
+          - $ref: '#/components/schemas/ListingPurpose'
+          readOnly: true
+        rentPeriod:
+          readOnly: true
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/RentPeriod'
+          - $ref: '#/components/schemas/Null'
+        priceSar:
+          type: integer
+          readOnly: true
+        city:
+          allOf:
+          - $ref: '#/components/schemas/CitySummary'
+          readOnly: true
+        district:
+          allOf:
+          - $ref: '#/components/schemas/DistrictSummary'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ListingStatus'
+          readOnly: true
+        showPhone:
+          type: boolean
+          readOnly: true
+        areaM2:
+          type: integer
+          readOnly: true
+        bedrooms:
+          type: integer
+          readOnly: true
+          nullable: true
+        bathrooms:
+          type: integer
+          readOnly: true
+          nullable: true
+        cityId:
+          type: string
+          readOnly: true
+        districtId:
+          type: string
+          readOnly: true
+        lat:
+          type: number
+          format: double
+          readOnly: true
+        lng:
+          type: number
+          format: double
+          readOnly: true
+        description:
+          type: string
+          readOnly: true
+        adLicenseNumber:
+          type: string
+          readOnly: true
+          nullable: true
+        owner:
+          allOf:
+          - $ref: '#/components/schemas/PublicUser'
+          readOnly: true
+        media:
+          type: array
+          items:
+            $ref: '#/components/schemas/Media'
+          readOnly: true
+        viewCount:
+          type: integer
+          readOnly: true
+        likeCount:
+          type: integer
+          readOnly: true
+        isFavourite:
+          type: boolean
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          description: The last edit. Counters and processing do not change it.
+        activatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          description: The first activation. "Newest" sorts by this.
+        distanceKm:
+          type: number
+          format: double
+          readOnly: true
+      required:
+      - activatedAt
+      - adLicenseNumber
+      - areaM2
+      - bathrooms
+      - bedrooms
+      - city
+      - cityId
+      - createdAt
+      - description
+      - distanceKm
+      - district
+      - districtId
+      - id
+      - isFavourite
+      - lat
+      - likeCount
+      - lng
+      - media
+      - owner
+      - ownerId
+      - priceSar
+      - purpose
+      - rentPeriod
+      - showPhone
+      - status
+      - type
+      - updatedAt
+      - viewCount
     'Null':
       enum:
       - null
@@ -548,6 +1719,133 @@ components:
           default: ar
       required:
       - identifier
+    OwnerSettableStatus:
+      enum:
+      - active
+      - paused
+      type: string
+    OwnerTotals:
+      type: object
+      properties:
+        listingCount:
+          type: integer
+        activeCount:
+          type: integer
+        processingCount:
+          type: integer
+        pausedCount:
+          type: integer
+        viewCount:
+          type: integer
+        likeCount:
+          type: integer
+      required:
+      - activeCount
+      - likeCount
+      - listingCount
+      - pausedCount
+      - processingCount
+      - viewCount
+    PaginatedListingList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Listing'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - results
+      - nextCursor
+    PaginatedNearbyListingList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/NearbyListing'
+        nextCursor:
+          type: string
+          nullable: true
+        radiusKm:
+          type: integer
+      required:
+      - results
+      - nextCursor
+      - radiusKm
+    PatchedListingUpdateRequest:
+      type: object
+      description: Checks each field alone. apps.listings.rules checks the fields
+        against each other.
+      properties:
+        type:
+          $ref: '#/components/schemas/ListingType'
+        purpose:
+          $ref: '#/components/schemas/ListingPurpose'
+        rentPeriod:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/RentPeriod'
+          - $ref: '#/components/schemas/Null'
+        priceSar:
+          type: integer
+          maximum: 1000000000
+          minimum: 1
+        areaM2:
+          type: integer
+          maximum: 1000000
+          minimum: 10
+        bedrooms:
+          type: integer
+          maximum: 20
+          minimum: 0
+          nullable: true
+        bathrooms:
+          type: integer
+          maximum: 20
+          minimum: 0
+          nullable: true
+        cityId:
+          type: string
+          minLength: 1
+        districtId:
+          type: string
+          minLength: 1
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        description:
+          type: string
+          maxLength: 2000
+        adLicenseNumber:
+          nullable: true
+          oneOf:
+          - type: string
+            pattern: ^[0-9A-Za-z/-]*$
+            maxLength: 30
+          - type: string
+            maxLength: 0
+        showPhone:
+          type: boolean
+        mediaIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        status:
+          $ref: '#/components/schemas/OwnerSettableStatus'
+        expectedUpdatedAt:
+          type: string
+          format: date-time
     PatchedUserUpdateRequest:
       type: object
       properties:
@@ -576,6 +1874,30 @@ components:
       required:
       - code
       - phone
+    PublicUser:
+      type: object
+      description: What any user may see of another. A deleted user has an empty name.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        displayName:
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - displayName
+      - id
+    RentPeriod:
+      enum:
+      - monthly
+      - yearly
+      type: string
     ResolvedLocation:
       type: object
       properties:

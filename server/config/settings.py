@@ -148,6 +148,10 @@ CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_TIMEZONE = TIME_ZONE
 CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     "delete-stale-codes": {"task": "apps.accounts.tasks.delete_stale_codes", "schedule": 3600},
+    "delete_expired_view_records": {
+        "task": "apps.listings.tasks.delete_expired_view_records",
+        "schedule": timedelta(hours=1),
+    },
     "requeue_unpublished_notifications": {
         "task": "apps.notifications.tasks.requeue_unpublished_notifications",
         "schedule": timedelta(seconds=30),
@@ -237,6 +241,8 @@ DATA_UPLOAD_MAX_MEMORY_SIZE = 64 * 1024
 MAX_CHUNK_BYTES = 4 * 1024 * 1024
 MAX_REPORT_BYTES = 20 * 1000 * 1000
 
+REQUIRE_AD_LICENSE: bool = env.bool("REQUIRE_AD_LICENSE", default=False)
+
 # Scope -> "<count>/<minute|hour|day>", or None for no limit.
 RATE_LIMITS: dict[str, str | None] = {
     "code_request_identifier": "5/hour",
@@ -274,6 +280,11 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
     "ENUM_NAME_OVERRIDES": {
         "DevicePlatform": "apps.notifications.models.DevicePlatform",
         "NotificationKind": "apps.notifications.models.NotificationKind",
+        "ListingPurpose": "apps.listings.choices.ListingPurpose",
+        "ListingStatus": "apps.listings.choices.ListingStatus",
+        "ListingType": "apps.listings.choices.ListingType",
+        "OwnerSettableStatus": "apps.listings.serializers.write.OWNER_SETTABLE_STATUSES",
+        "RentPeriod": "apps.listings.choices.RentPeriod",
         "UserRole": "apps.accounts.models.UserRole",
         "MediaErrorCode": "apps.media.errors.MediaErrorCode",
         "MediaKind": "apps.media.models.MediaKind",

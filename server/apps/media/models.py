@@ -24,6 +24,9 @@ class Media(UUIDModel):
     uploader = models.ForeignKey(
         settings.AUTH_USER_MODEL, on_delete=models.PROTECT, related_name="uploaded_media"
     )
+    listing = models.ForeignKey(
+        "listings.Listing", null=True, blank=True, on_delete=models.SET_NULL, related_name="media"
+    )
     previous_listing_id = models.UUIDField(
         null=True, blank=True, help_text="The listing in which an edit replaced this media."
     )
