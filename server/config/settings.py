@@ -278,6 +278,7 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {
+        "AbuseReason": "apps.moderation.models.AbuseReason",
         "DevicePlatform": "apps.notifications.models.DevicePlatform",
         "NotificationKind": "apps.notifications.models.NotificationKind",
         "ListingPurpose": "apps.listings.choices.ListingPurpose",

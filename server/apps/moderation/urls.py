@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.moderation import views
+
+urlpatterns = [
+    path("abuse-reports", views.AbuseReportCreateView.as_view()),
+    path("blocks", views.UserBlockListView.as_view()),
+    path("blocks/<uuid:user_id>", views.UserBlockView.as_view()),
+    path("users/<uuid:pk>", views.PublicProfileView.as_view()),
+]
