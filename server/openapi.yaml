@@ -3,6 +3,28 @@ info:
   title: Laqta API
   version: 1.0.0
 paths:
+  /abuse-reports:
+    post:
+      operationId: abuse_reports_create
+      tags:
+      - abuse-reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AbuseReportRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AbuseReport'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
   /auth/request-code:
     post:
       operationId: auth_request_code_create
@@ -53,6 +75,65 @@ paths:
               schema:
                 $ref: '#/components/schemas/Session'
           description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /blocks:
+    get:
+      operationId: blocks_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      tags:
+      - blocks
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedUserBlockList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /blocks/{user_id}:
+    put:
+      operationId: blocks_update
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocks
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ApiError'
+    delete:
+      operationId: blocks_destroy
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocks
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           $ref: '#/components/responses/ApiError'
   /cities:
@@ -944,8 +1025,85 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
+  /users/{id}:
+    get:
+      operationId: users_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PublicProfile'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
 components:
   schemas:
+    AbuseReason:
+      enum:
+      - fraud
+      - wrong_information
+      - unavailable
+      - unlicensed
+      - harassment
+      - spam
+      - offensive
+      - other
+      type: string
+    AbuseReport:
+      type: object
+      description: Names exactly one of listingId and userId. The reason "other" requires
+        notes.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        reason:
+          $ref: '#/components/schemas/AbuseReason'
+        notes:
+          type: string
+          maxLength: 500
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - id
+      - reason
+    AbuseReportRequest:
+      type: object
+      description: Names exactly one of listingId and userId. The reason "other" requires
+        notes.
+      properties:
+        listingId:
+          type: string
+          format: uuid
+          writeOnly: true
+        userId:
+          type: string
+          format: uuid
+          writeOnly: true
+        reason:
+          $ref: '#/components/schemas/AbuseReason'
+        notes:
+          type: string
+          maxLength: 500
+      required:
+      - reason
     City:
       type: object
       properties:
@@ -1775,6 +1933,19 @@ components:
       - results
       - nextCursor
       - radiusKm
+    PaginatedUserBlockList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/UserBlock'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - results
+      - nextCursor
     PatchedListingUpdateRequest:
       type: object
       description: Checks each field alone. apps.listings.rules checks the fields
@@ -1874,6 +2045,34 @@ components:
       required:
       - code
       - phone
+    PublicProfile:
+      type: object
+      description: A user's public page. isBlocked is true when the caller has blocked
+        that user.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        displayName:
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        activeListingCount:
+          type: integer
+          readOnly: true
+        isBlocked:
+          type: boolean
+          readOnly: true
+      required:
+      - activeListingCount
+      - createdAt
+      - displayName
+      - id
+      - isBlocked
     PublicUser:
       type: object
       description: What any user may see of another. A deleted user has an empty name.
@@ -1995,6 +2194,20 @@ components:
       - phone
       - role
       - theme
+    UserBlock:
+      type: object
+      properties:
+        user:
+          allOf:
+          - $ref: '#/components/schemas/PublicUser'
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - user
     UserRole:
       enum:
       - user
