@@ -164,15 +164,18 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "task": "apps.notifications.tasks.delete_expired_notifications",
         "schedule": timedelta(hours=1),
     },
-    "requeue-pending-media": {
+    "requeue_pending_media": {
         "task": "apps.media.services.processing.requeue_pending_media",
-        "schedule": 20,
+        "schedule": timedelta(seconds=20),
     },
-    "delete-tombstoned-files": {
+    "delete_tombstoned_files": {
         "task": "apps.media.services.deletion.delete_tombstoned_files",
-        "schedule": 5 * 60,
+        "schedule": timedelta(minutes=5),
     },
-    "expire-media": {"task": "apps.media.services.expiry.expire_media", "schedule": 60 * 60},
+    "expire_media": {
+        "task": "apps.media.services.expiry.expire_media",
+        "schedule": timedelta(hours=1),
+    },
 }
 
 # Files: "public" holds renditions; "private" holds chunks, originals and reports.

@@ -1,12 +1,10 @@
 """Checks that stop a development command with one line that names what is missing."""
 
-import shutil
-import subprocess
-
 from django.core.management import CommandError
 from redis import RedisError
 
 from apps.core.redis import get_redis_client
+from apps.media.checks import get_ffmpeg_errors
 
 
 def check_redis() -> None:
@@ -17,9 +15,5 @@ def check_redis() -> None:
 
 
 def check_ffmpeg() -> None:
-    ffmpeg_path = shutil.which("ffmpeg")
-    if ffmpeg_path is None:
-        raise CommandError("ffmpeg is required on PATH.")
-    filters = subprocess.check_output([ffmpeg_path, "-hide_banner", "-filters"], text=True)  # noqa: S603
-    if "zscale" not in filters:
-        raise CommandError(f"ffmpeg with the zscale filter is required; {ffmpeg_path} lacks it.")
+    if errors := get_ffmpeg_errors():
+        raise CommandError(errors[0].msg)
