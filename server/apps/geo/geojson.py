@@ -16,6 +16,7 @@ MAX_FILE_SIZE_BYTES = 50 * 1024 * 1024
 MIN_RING_VERTEX_COUNT = 3
 SAUDI_ARABIA_BBOX = (34, 16, 56, 33)
 ARABIC_LETTER_PATTERN = re.compile("[\N{ARABIC LETTER HAMZA}-\N{ARABIC LETTER YEH}]")
+MARKUP_PATTERN = re.compile(r"[<>*]|&#?\w+;")
 
 
 @dataclass(frozen=True)
@@ -88,8 +89,9 @@ def validate_names(name_ar: str, name_en: str) -> None:
         raise ValueError(f"name_ar or name_en is longer than {MAX_NAME_LENGTH} characters")
     if not ARABIC_LETTER_PATTERN.search(name_ar):
         raise ValueError(f"property name_ar must hold an Arabic name, got {name_ar!r}")
-    if not (name_ar + name_en).isprintable():
-        raise ValueError("name_ar or name_en contains a control character")
+    for name in (name_ar, name_en):
+        if not name.isprintable() or MARKUP_PATTERN.search(name):
+            raise ValueError(f"name {name!r} contains markup or a control character")
 
 
 def parse_polygons(geometry: object) -> list[Polygon]:

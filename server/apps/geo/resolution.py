@@ -1,6 +1,6 @@
 """Resolves a pin to its district."""
 
-from django.contrib.gis.db.models.functions import Area, Distance
+from django.contrib.gis.db.models.functions import Area, GeometryDistance
 from django.contrib.gis.geos import Point
 
 from apps.geo.errors import AreaNotCoveredError
@@ -14,13 +14,11 @@ def resolve_district(*, lat: float, lng: float) -> District:
     Where outlines overlap, the smallest district wins. Districts of disabled cities take part, so
     a disabled city that an enabled one surrounds is not treated as a gap.
     """
-    pin = Point(lng, lat, srid=WGS84_SRID)
+    distance = GeometryDistance("boundary__geometry", Point(lng, lat, srid=WGS84_SRID))
     district = (
         District.objects.filter(city__in=City.objects.covering(lat=lat, lng=lng))
         .select_related("city")
-        .order_by(
-            Distance("boundary__geometry", pin), "-city__enabled", Area("boundary__geometry"), "id"
-        )
+        .order_by(distance, "-city__enabled", Area("boundary__geometry"), "id")
         .first()
     )
     if district is None or not district.city.enabled:

@@ -42,7 +42,7 @@ class Command(BaseCommand):
         except (DistrictImportError, ValidationError) as error:
             raise CommandError(f"{error}. Nothing was imported.") from error
         self.stdout.write(
-            f"{result.city.id}: {result.updated_count} districts updated,"
+            f"Districts of {result.city.id}: {result.updated_count} updated,"
             f" {result.created_count} added, {result.city.districts.count()} in total."
         )
         if not result.city.enabled:
