@@ -288,6 +288,226 @@ paths:
           description: No response body
         4XX:
           $ref: '#/components/responses/ApiError'
+  /inspections:
+    get:
+      operationId: inspections_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: listingId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: scope
+        schema:
+          type: string
+          enum:
+          - all
+          - own
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - assigned
+          - cancelled
+          - confirmed
+          - inspected
+          - report_ready
+          - submitted
+      tags:
+      - inspections
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedInspectionRequestList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+    post:
+      operationId: inspections_create
+      tags:
+      - inspections
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InspectionCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InspectionRequest'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /inspections/{inspection_id}:
+    get:
+      operationId: inspections_retrieve
+      parameters:
+      - in: path
+        name: inspectionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - inspections
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InspectionRequest'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+    patch:
+      operationId: inspections_partial_update
+      parameters:
+      - in: path
+        name: inspectionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - inspections
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedInspectionUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InspectionRequest'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /inspections/{inspection_id}/cancel:
+    post:
+      operationId: inspections_cancel_create
+      parameters:
+      - in: path
+        name: inspectionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - inspections
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InspectionCancelRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InspectionRequest'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /inspections/{inspection_id}/report:
+    put:
+      operationId: inspections_report_update
+      parameters:
+      - in: path
+        name: inspectionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - inspections
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/InspectionReportRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InspectionRequest'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /inspections/{inspection_id}/report.pdf:
+    get:
+      operationId: inspections_report_retrieve
+      description: The target of `reportUrl`. Its token authorizes it, since a browser
+        sends no bearer.
+      parameters:
+      - in: path
+        name: inspectionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - inspections
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /inspections/counts:
+    get:
+      operationId: inspections_counts_retrieve
+      tags:
+      - inspections
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InspectionCounts'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
   /listings:
     get:
       operationId: listings_list
@@ -1239,6 +1459,297 @@ components:
       - id
       - nameAr
       - nameEn
+    InspectionActor:
+      enum:
+      - requester
+      - coordinator
+      - listing_withdrawal
+      - account_deletion
+      type: string
+    InspectionCancelRequest:
+      type: object
+      properties:
+        cancellationReason:
+          type: string
+          description: Required of coordinators.
+          maxLength: 500
+    InspectionCounts:
+      type: object
+      description: The number of requests in each open status.
+      properties:
+        submitted:
+          type: integer
+        confirmed:
+          type: integer
+        assigned:
+          type: integer
+        inspected:
+          type: integer
+      required:
+      - assigned
+      - confirmed
+      - inspected
+      - submitted
+    InspectionCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        listingId:
+          type: string
+          format: uuid
+        preferredDate:
+          type: string
+          format: date
+          description: Tomorrow to 30 days ahead, in Asia/Riyadh.
+        slot:
+          $ref: '#/components/schemas/InspectionSlot'
+        contactPhone:
+          type: string
+          minLength: 1
+        notes:
+          type: string
+          nullable: true
+          maxLength: 1000
+      required:
+      - contactPhone
+      - listingId
+      - preferredDate
+      - slot
+    InspectionHistoryEntry:
+      type: object
+      description: The status and the appointment after one change.
+      properties:
+        status:
+          $ref: '#/components/schemas/InspectionStatus'
+        at:
+          type: string
+          format: date-time
+        byId:
+          type: string
+          format: uuid
+          nullable: true
+        confirmedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - at
+      - byId
+      - confirmedAt
+      - status
+    InspectionListing:
+      type: object
+      description: A listing summary with its pin, which coordinators need even while
+        it is paused.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        ownerId:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          allOf:
+          - $ref: '#/components/schemas/ListingType'
+          readOnly: true
+        purpose:
+          allOf:
+          - $ref: '#/components/schemas/ListingPurpose'
+          readOnly: true
+        rentPeriod:
+          readOnly: true
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/RentPeriod'
+          - $ref: '#/components/schemas/Null'
+        priceSar:
+          type: integer
+          readOnly: true
+        city:
+          allOf:
+          - $ref: '#/components/schemas/CitySummary'
+          readOnly: true
+        district:
+          allOf:
+          - $ref: '#/components/schemas/DistrictSummary'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ListingStatus'
+          readOnly: true
+        showPhone:
+          type: boolean
+          readOnly: true
+        cover:
+          allOf:
+          - $ref: '#/components/schemas/MediaCover'
+          readOnly: true
+          nullable: true
+        lat:
+          type: number
+          format: double
+          readOnly: true
+        lng:
+          type: number
+          format: double
+          readOnly: true
+      required:
+      - city
+      - cover
+      - district
+      - id
+      - lat
+      - lng
+      - ownerId
+      - priceSar
+      - purpose
+      - rentPeriod
+      - showPhone
+      - status
+      - type
+    InspectionReportRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+          description: A PDF of at most 20 MB.
+      required:
+      - file
+    InspectionRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        listingId:
+          type: string
+          format: uuid
+          readOnly: true
+        listing:
+          allOf:
+          - $ref: '#/components/schemas/InspectionListing'
+          readOnly: true
+        requesterId:
+          type: string
+          format: uuid
+          readOnly: true
+        requester:
+          allOf:
+          - $ref: '#/components/schemas/PublicUser'
+          readOnly: true
+        preferredDate:
+          type: string
+          format: date
+          readOnly: true
+        slot:
+          allOf:
+          - $ref: '#/components/schemas/InspectionSlot'
+          readOnly: true
+        contactPhone:
+          type: string
+          readOnly: true
+        notes:
+          type: string
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/InspectionStatus'
+          readOnly: true
+          default: submitted
+        isOpen:
+          type: boolean
+          readOnly: true
+        canRequesterCancel:
+          type: boolean
+          readOnly: true
+        confirmedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          description: The appointment.
+        isDateProposed:
+          type: boolean
+          description: Whether the appointment is not on the preferred date, and can
+            still be declined.
+          readOnly: true
+        engineerName:
+          type: string
+          readOnly: true
+        reportUrl:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Signed; expires in 5 minutes.
+        reportSizeBytes:
+          type: integer
+          readOnly: true
+          nullable: true
+        cancelledBy:
+          readOnly: true
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/InspectionActor'
+          - $ref: '#/components/schemas/Null'
+        cancellationReason:
+          type: string
+          readOnly: true
+        history:
+          type: array
+          items:
+            $ref: '#/components/schemas/InspectionHistoryEntry'
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - canRequesterCancel
+      - cancellationReason
+      - cancelledBy
+      - confirmedAt
+      - contactPhone
+      - createdAt
+      - engineerName
+      - history
+      - id
+      - isDateProposed
+      - isOpen
+      - listing
+      - listingId
+      - notes
+      - preferredDate
+      - reportSizeBytes
+      - reportUrl
+      - requester
+      - requesterId
+      - slot
+      - status
+      - updatedAt
+    InspectionSlot:
+      enum:
+      - morning
+      - evening
+      type: string
+    InspectionStatus:
+      enum:
+      - submitted
+      - confirmed
+      - assigned
+      - inspected
+      - report_ready
+      - cancelled
+      type: string
     Listing:
       type: object
       properties:
@@ -1687,6 +2198,19 @@ components:
       - thumbUrl
       - url
       - width
+    MediaCover:
+      type: object
+      properties:
+        thumbUrl:
+          type: string
+          nullable: true
+          readOnly: true
+        blurhash:
+          type: string
+          readOnly: true
+      required:
+      - blurhash
+      - thumbUrl
     MediaCreateRequest:
       type: object
       properties:
@@ -1904,6 +2428,19 @@ components:
       - pausedCount
       - processingCount
       - viewCount
+    PaginatedInspectionRequestList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/InspectionRequest'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - results
+      - nextCursor
     PaginatedListingList:
       type: object
       properties:
@@ -1946,6 +2483,18 @@ components:
       required:
       - results
       - nextCursor
+    PatchedInspectionUpdateRequest:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/InspectionStatus'
+        confirmedAt:
+          type: string
+          format: date-time
+        engineerName:
+          type: string
+          minLength: 1
+          maxLength: 80
     PatchedListingUpdateRequest:
       type: object
       description: Checks each field alone. apps.listings.rules checks the fields

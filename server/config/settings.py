@@ -257,6 +257,7 @@ RATE_LIMITS: dict[str, str | None] = {
     "listing_creation": "200/day",
     "message": "300/minute",
     "abuse_report": "30/day",
+    "inspection_request": "30/day",
 }
 
 REST_FRAMEWORK: dict[str, Any] = {
@@ -283,6 +284,9 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
     "ENUM_NAME_OVERRIDES": {
         "AbuseReason": "apps.moderation.models.AbuseReason",
         "DevicePlatform": "apps.notifications.models.DevicePlatform",
+        "InspectionActor": "apps.inspections.transitions.InspectionActor",
+        "InspectionSlot": "apps.inspections.models.InspectionSlot",
+        "InspectionStatus": "apps.inspections.transitions.InspectionStatus",
         "NotificationKind": "apps.notifications.models.NotificationKind",
         "ListingPurpose": "apps.listings.choices.ListingPurpose",
         "ListingStatus": "apps.listings.choices.ListingStatus",
