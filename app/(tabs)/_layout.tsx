@@ -1,0 +1,21 @@
+import { Tabs } from 'expo-router/js-tabs';
+
+import { TabBar } from '@/components/navigation/TabBar';
+import { useSignedInUser } from '@/hooks/useSignedInUser';
+
+export default function TabsLayout() {
+  const user = useSignedInUser();
+
+  return (
+    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="index" />
+      <Tabs.Screen name="search" />
+      <Tabs.Screen name="map" />
+      <Tabs.Screen name="messages" />
+      <Tabs.Protected guard={user?.role === 'coordinator'}>
+        <Tabs.Screen name="desk" />
+      </Tabs.Protected>
+      <Tabs.Screen name="profile" />
+    </Tabs>
+  );
+}

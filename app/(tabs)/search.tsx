@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/ui/Screen';
+
+export default function SearchScreen() {
+  const { t } = useTranslation();
+  return <Screen isTab title={t('common.tabs.search')} />;
+}

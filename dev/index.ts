@@ -1,0 +1,8 @@
+import './preview.css';
+
+import { registerApp } from '@/bootstrap/registerApp';
+
+import { browserAdapters } from './adapters/browserAdapters';
+import { API_URL } from './apiUrl';
+
+registerApp(browserAdapters, API_URL);

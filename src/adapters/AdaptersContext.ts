@@ -1,0 +1,16 @@
+import { createContext, useContext } from 'react';
+
+import type { TokenStorage } from './token-storage/TokenStorage';
+
+/** The phone-only modules, as the entry point provides them. */
+export interface Adapters {
+  tokenStorage: TokenStorage;
+}
+
+export const AdaptersContext = createContext<Adapters | null>(null);
+
+export function useAdapters(): Adapters {
+  const adapters = useContext(AdaptersContext);
+  if (!adapters) throw new Error('useAdapters was called outside AdaptersContext');
+  return adapters;
+}

@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Play from 'lucide-react-native/icons/play';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { Photo } from '@/components/ui/Photo';
+import { Text } from '@/components/ui/Text';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useListingFormatters } from '@/hooks/useListingFormatters';
+import { getListingPhotos, getListingVideo } from '@/lib/listingMedia';
+import type { Listing } from '@/types/api';
+
+import { ListingFacts } from './ListingFacts';
+import { ListingPrice } from './ListingPrice';
+
+export function ListingCard({ listing }: { listing: Listing }) {
+  const { t } = useTranslation();
+  const { formatDuration, formatTimeAgo } = useFormatters();
+  const { formatListingLocation, formatListingPrice, formatListingTitle } = useListingFormatters();
+  const [cover] = getListingPhotos(listing);
+  const video = getListingVideo(listing);
+  const title = formatListingTitle(listing);
+
+  return (
+    <View className="overflow-hidden rounded-2xl border border-border bg-card">
+      <Pressable
+        role="link"
+        aria-label={`${title}, ${formatListingPrice(listing)}`}
+        className="active:opacity-80"
+        onPress={() => router.push(`/listings/${listing.id}`)}
+      >
+        <View>
+          <Photo url={cover?.thumbUrl} blurhash={cover?.blurhash} className="h-[200px]" />
+          <View className="absolute start-3 top-3 flex-row gap-1.5">
+            <Badge tone="gold" label={t(`listing.purpose.${listing.purpose}`)} />
+            <Badge tone="overlay" label={t(`listing.type.${listing.type}`)} />
+          </View>
+          {video && (
+            <Badge
+              tone="overlay"
+              icon={Play}
+              label={formatDuration(video.durationS ?? 0)}
+              className="absolute bottom-3 end-3"
+            />
+          )}
+        </View>
+        <View className="gap-1 px-4 py-3">
+          <ListingPrice listing={listing} />
+          <Text variant="row" weight="semibold" numberOfLines={1}>
+            {title}
+          </Text>
+          <View className="flex-row items-center gap-1">
+            <Icon icon={MapPin} size={14} color="muted" />
+            <Text
+              variant="chip"
+              weight="regular"
+              color="muted"
+              numberOfLines={1}
+              className="flex-1"
+            >
+              {formatListingLocation(listing)}
+            </Text>
+            <Text variant="caption" color="muted">
+              {formatTimeAgo(listing.activatedAt ?? listing.createdAt)}
+            </Text>
+          </View>
+          <View className="mt-2 border-t border-border pt-3">
+            <ListingFacts listing={listing} />
+          </View>
+        </View>
+      </Pressable>
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Bath from 'lucide-react-native/icons/bath';
+import BedDouble from 'lucide-react-native/icons/bed-double';
+import Scaling from 'lucide-react-native/icons/scaling';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import type { ThemeColor } from '@/constants/theme';
+import type { Listing } from '@/types/api';
+
+interface ListingFactsProps {
+  listing: Pick<Listing, 'areaM2' | 'bedrooms' | 'bathrooms'>;
+  iconColor?: ThemeColor;
+}
+
+export function ListingFacts({
+  listing: { areaM2, bedrooms, bathrooms },
+  iconColor = 'primary',
+}: ListingFactsProps) {
+  const { t } = useTranslation();
+
+  const renderFact = (icon: LucideIcon, label: string) => (
+    <View className="flex-row items-center gap-1.5">
+      <Icon icon={icon} size={16} color={iconColor} />
+      <Text weight="medium">{label}</Text>
+    </View>
+  );
+
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-4">
+      {renderFact(Scaling, t('listing.area', { value: areaM2 }))}
+      {bedrooms !== null && renderFact(BedDouble, t('listing.bedrooms', { count: bedrooms }))}
+      {bathrooms !== null && renderFact(Bath, t('listing.bathrooms', { count: bathrooms }))}
+    </View>
+  );
+}

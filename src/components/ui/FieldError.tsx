@@ -1,0 +1,11 @@
+import { Text } from './Text';
+
+export function FieldError({ message }: { message?: string }) {
+  if (!message) return null;
+
+  return (
+    <Text role="alert" aria-live="polite" variant="chip" color="danger">
+      {message}
+    </Text>
+  );
+}

@@ -1,0 +1,4 @@
+import type { ArabicTexts } from '../ArabicTexts';
+import type { feed as english } from '../en/feed';
+
+export const feed: ArabicTexts<typeof english> = {};

@@ -1,0 +1,4 @@
+import type { ArabicTexts } from '../ArabicTexts';
+import type { search as english } from '../en/search';
+
+export const search: ArabicTexts<typeof english> = {};

@@ -1,0 +1,17 @@
+export function createFakeTokenStorage(token = null) {
+  return {
+    loadToken: async () => token,
+    saveToken: async (newToken) => {
+      token = newToken;
+    },
+    deleteToken: async () => {
+      token = null;
+    },
+  };
+}
+
+export function createFakeAdapters() {
+  return {
+    tokenStorage: createFakeTokenStorage(),
+  };
+}

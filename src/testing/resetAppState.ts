@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { cleanup, configure } from '@testing-library/react-native';
+
+import { queryClient } from '@/lib/queryClient';
+import { useAuthStore } from '@/store/useAuthStore';
+import { useSettingsStore } from '@/store/useSettingsStore';
+import { useToastStore } from '@/store/useToastStore';
+
+import { resetFakeApi } from './fakeApi';
+
+const STORES = [useAuthStore, useSettingsStore, useToastStore];
+
+// Timers are fake in screen tests, so this covers a query's retry delay at no cost.
+configure({ asyncUtilTimeout: 5_000 });
+
+beforeEach(async () => {
+  resetFakeApi();
+  onlineManager.setOnline(true);
+  STORES.forEach((store) => store.setState(store.getInitialState(), true));
+  await AsyncStorage.clear();
+});
+
+afterEach(() => {
+  cleanup();
+  queryClient.clear();
+});

@@ -1,0 +1,22 @@
+import type { components, paths } from './api.generated';
+
+export type Schemas = components['schemas'];
+
+export interface Page<Item> {
+  results: Item[];
+  nextCursor: string | null;
+}
+
+export type User = Schemas['User'];
+export type Locale = User['locale'];
+export type ThemePreference = User['theme'];
+
+export type City = Schemas['City'];
+export type District = Schemas['District'];
+
+export type Media = Schemas['Media'];
+export type Listing = Schemas['Listing'];
+export type ListingSummary = Schemas['ListingSummary'];
+export type ListingType = Listing['type'];
+export type ListingPurpose = Listing['purpose'];
+export type ListingQuery = NonNullable<paths['/listings']['get']['parameters']['query']>;
