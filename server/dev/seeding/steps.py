@@ -1,0 +1,17 @@
+from collections.abc import Callable
+from functools import partial
+
+from dev.seeding.demo_data import DemoData
+from dev.seeding.listings import seed_listings
+from dev.seeding.users import seed_users
+
+
+def list_steps(demo_data: DemoData) -> dict[str, Callable[[DemoData], None]]:
+    """Return the steps by name, in execution order. Each runs once, in one transaction."""
+    return {
+        "users": seed_users,
+        **{
+            f"listings of {name}": partial(seed_listings, property_name=name)
+            for name in demo_data.read_json("properties.json")
+        },
+    }
