@@ -1,6 +1,6 @@
 from typing import Any
 
-from django.core.files.base import ContentFile
+from django.core.files.base import ContentFile, File
 from django.db.models import QuerySet
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
@@ -62,7 +62,7 @@ class MediaChunkView(UploaderMediaView):
         query = ChunkQuerySerializer(data=request.query_params)
         query.is_valid(raise_exception=True)
         # DRF does not call the parser for an empty body.
-        content = request.FILES.get("file", ContentFile(b""))
+        content: File[bytes] = request.FILES.get("file", ContentFile(b""))
         self.throttle_upload(content.size)
         with content:
             media = append_chunk(media, offset=query.validated_data["offset"], content=content)

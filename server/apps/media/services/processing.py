@@ -26,12 +26,13 @@ logger = logging.getLogger(__name__)
 
 MAX_ATTEMPT_COUNT = 3
 REQUEUE_DELAY = timedelta(seconds=30)
-VIDEO_QUEUE = "video"
+# A transcode must not delay photos, sign-in codes or notifications.
+QUEUE_BY_KIND: dict[str, str] = {MediaKind.PHOTO: "default", MediaKind.VIDEO: "video"}
 
 
 def enqueue_processing(media: Media) -> None:
     _select_row(media).update(queued_at=timezone.now())
-    queue = VIDEO_QUEUE if media.kind == MediaKind.VIDEO else None
+    queue = QUEUE_BY_KIND[media.kind]
     # A broker error must not fail the request: requeue_pending_media enqueues the task again.
     transaction.on_commit(lambda: process_media.apply_async((media.id,), queue=queue), robust=True)
 

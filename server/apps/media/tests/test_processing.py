@@ -121,7 +121,7 @@ def test_requeue_skips_recent_and_incomplete_uploads(user, django_capture_on_com
     assert callbacks == []
 
 
-@pytest.mark.parametrize(("kind", "expected_queue"), [("video", "video"), ("photo", None)])
+@pytest.mark.parametrize(("kind", "expected_queue"), [("video", "video"), ("photo", "default")])
 def test_only_videos_use_the_video_queue(
     user, django_capture_on_commit_callbacks, kind, expected_queue
 ):
