@@ -13,7 +13,7 @@ from apps.accounts.authentication import get_user
 from apps.core.throttling import enforce_rate_limit
 from apps.media.models import Media
 from apps.media.serializers import ChunkQuerySerializer, MediaCreateSerializer, MediaSerializer
-from apps.media.services.upload import append_chunk, create_media
+from apps.media.services.upload import append_chunk, create_media, restart_upload
 
 # Each request stores a row or an object, so even a tiny one counts against the byte limit.
 MIN_THROTTLE_COST_BYTES = 64 * 1024
@@ -67,3 +67,10 @@ class MediaChunkView(UploaderMediaView):
         with content:
             media = append_chunk(media, offset=query.validated_data["offset"], content=content)
         return Response(self.get_serializer(media).data)
+
+
+class MediaRestartView(UploaderMediaView):
+    @extend_schema(request=None)
+    def post(self, request: Request, **_kwargs: Any) -> Response:
+        """Reopen failed media at offset 0. Media in another state is returned unchanged."""
+        return Response(self.get_serializer(restart_upload(self.get_object())).data)

@@ -31,8 +31,7 @@ def create_media(
 @transaction.atomic
 def append_chunk(media: Media, *, offset: int, content: "File[bytes]") -> Media:
     """Store the next chunk and return the updated media. The last chunk enqueues processing."""
-    # The row lock orders concurrent chunks, whichever API process receives them.
-    media = get_object_or_404(Media.objects.select_for_update(), id=media.id)
+    media = _lock_media(media)
     _check_chunk(media, offset, content.size)
     save_chunk(media, offset, content)
     media.received_bytes += content.size
@@ -40,6 +39,28 @@ def append_chunk(media: Media, *, offset: int, content: "File[bytes]") -> Media:
     if media.received_bytes == media.size_bytes:
         enqueue_processing(media)
     return media
+
+
+@transaction.atomic
+def restart_upload(media: Media) -> Media:
+    """Reopen a failed media for a new upload, keeping its id and its position in a listing."""
+    media = _lock_media(media)
+    if media.state == MediaState.FAILED:
+        # A new storage_id isolates the new chunks from a task that still deletes the old ones.
+        MediaTombstone.objects.create(storage_id=media.storage_id)
+        media.storage_id = uuid4()
+        media.state = MediaState.UPLOADING
+        media.error_code = ""
+        media.received_bytes = 0
+        media.attempt_count = 0
+        media.queued_at = None
+        media.save()
+    return media
+
+
+def _lock_media(media: Media) -> Media:
+    """The row lock orders concurrent requests, whichever API process receives them."""
+    return get_object_or_404(Media.objects.select_for_update(), id=media.id)
 
 
 def _check_chunk(media: Media, offset: int, chunk_bytes: int) -> None:

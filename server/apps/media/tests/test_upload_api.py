@@ -13,7 +13,7 @@ from apps.media.models import Media
 from apps.media.services.processing import process_media
 from apps.media.storage import concatenate_chunks
 from apps.media.tests.factories import MediaFactory
-from apps.media.tests.uploads import list_stored_files, post_chunk
+from apps.media.tests.uploads import list_stored_files, post_chunk, read_sample
 
 
 @pytest.fixture
@@ -99,6 +99,24 @@ def test_chunk_after_the_last_conflicts(user_client, media):
     post_chunk(user_client, media.id, 0, bytes(10))
 
     assert post_chunk(user_client, media.id, 10, b"1").status_code == 409
+
+
+def test_restarted_media_accepts_a_new_upload(user, user_client):
+    content = read_sample("portrait.jpg")
+    media = MediaFactory(uploader=user, failed=True, size_bytes=len(content), attempt_count=3)
+
+    user_client.post(f"/media/{media.id}/restart")
+    post_chunk(user_client, media.id, 0, content)
+    process_media(media.id)
+
+    media.refresh_from_db()
+    assert (media.state, media.error_code) == ("ready", "")
+
+
+def test_restart_leaves_ready_media_unchanged(user, user_client):
+    media = MediaFactory(uploader=user)
+
+    assert user_client.post(f"/media/{media.id}/restart").json()["state"] == "ready"
 
 
 def test_media_is_hidden_from_other_users(user_client):
