@@ -1245,6 +1245,31 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
+  /media/{id}/restart:
+    post:
+      operationId: media_restart_create
+      description: Reopen failed media at offset 0. Media in another state is returned
+        unchanged.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - media
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Media'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
   /users/{id}:
     get:
       operationId: users_retrieve

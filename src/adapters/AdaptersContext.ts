@@ -1,9 +1,11 @@
 import { createContext, useContext } from 'react';
 
+import type { FileAdapter } from './files/FileAdapter';
 import type { TokenStorage } from './token-storage/TokenStorage';
 
 /** The phone-only modules, as the entry point provides them. */
 export interface Adapters {
+  files: FileAdapter;
   tokenStorage: TokenStorage;
 }
 

@@ -1,5 +1,5 @@
 import { apiClient } from '@/lib/apiClient';
-import type { Listing, ListingQuery, Page } from '@/types/api';
+import type { Listing, ListingQuery, Page, Schemas } from '@/types/api';
 
 export function getListingPath(listingId: string): string {
   return `/listings/${encodeURIComponent(listingId)}`;
@@ -18,4 +18,17 @@ export async function fetchListing(listingId: string): Promise<Listing> {
 export async function fetchListingPhone(listingId: string): Promise<string> {
   const { data } = await apiClient.get<{ phone: string }>(`${getListingPath(listingId)}/phone`);
   return data.phone;
+}
+
+export async function createListing(body: Schemas['ListingCreateRequest']): Promise<Listing> {
+  const { data } = await apiClient.post<Listing>('/listings', body);
+  return data;
+}
+
+export async function updateListing(
+  listingId: string,
+  changes: Schemas['PatchedListingUpdateRequest'],
+): Promise<Listing> {
+  const { data } = await apiClient.patch<Listing>(getListingPath(listingId), changes);
+  return data;
 }

@@ -1,3 +1,5 @@
+import { createFakeFileAdapter } from './fakeFileAdapter';
+
 export function createFakeTokenStorage(token = null) {
   return {
     loadToken: async () => token,
@@ -12,6 +14,7 @@ export function createFakeTokenStorage(token = null) {
 
 export function createFakeAdapters() {
   return {
+    files: createFakeFileAdapter(),
     tokenStorage: createFakeTokenStorage(),
   };
 }

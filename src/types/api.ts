@@ -15,6 +15,7 @@ export type City = Schemas['City'];
 export type District = Schemas['District'];
 
 export type Media = Schemas['Media'];
+export type MediaKind = Media['kind'];
 export type Listing = Schemas['Listing'];
 export type ListingSummary = Schemas['ListingSummary'];
 export type ListingType = Listing['type'];
