@@ -38,3 +38,8 @@ class ListingFactory(factory.django.DjangoModelFactory):
     @factory.lazy_attribute
     def activated_at(self):
         return None if self.status in NEVER_ACTIVATED_STATUSES else timezone.now()
+
+
+def create_listings_in_bulk(listing_count, **fields):
+    listings = ListingFactory.build_batch(listing_count, owner=UserFactory(), **fields)
+    return Listing.objects.bulk_create(listings)
