@@ -72,6 +72,13 @@ class User(UUIDModel, AbstractBaseUser, PermissionsMixin):
 
     USERNAME_FIELD = "email"
 
+    class Meta:
+        indexes = [
+            models.Index(
+                fields=["role"], condition=Q(role=UserRole.COORDINATOR), name="user_coordinator"
+            ),
+        ]
+
     def __str__(self) -> str:
         return self.display_name or self.email or self.phone or str(self.id)
 

@@ -13,6 +13,7 @@ import { useListingFormatters } from '@/hooks/useListingFormatters';
 import { getListingPhotos, getListingVideo } from '@/lib/listingMedia';
 import type { Listing } from '@/types/api';
 
+import { FavouriteButton } from './FavouriteButton';
 import { ListingFacts } from './ListingFacts';
 import { ListingPrice } from './ListingPrice';
 
@@ -72,6 +73,9 @@ export function ListingCard({ listing }: { listing: Listing }) {
           </View>
         </View>
       </Pressable>
+      <View className="absolute end-3 top-3">
+        <FavouriteButton listing={listing} />
+      </View>
     </View>
   );
 }
