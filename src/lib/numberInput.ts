@@ -8,16 +8,15 @@ export interface ParsedNumber {
   error?: NumberInputError;
 }
 
-/** "45.000" is 45 or 45,000, depending on who typed it. */
-const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}\.\d{3}$/;
+/** "45.000" is 45 or 45,000; "45,00" is 45, or "45,000" with a digit deleted. */
+const AMBIGUOUS_NUMBER = /^([1-9]\d{0,2}\.\d{3}|\d+,\d{1,2})$/;
 
 /** Each pattern captures the integer part and then the fraction. */
 const NUMBER_PATTERNS = [
   /^(\d{1,3}(?:[, ]\d{3})+)(?:[.٫](\d*))?$/, // 1,250,000.5 and 1 250 000
   /^(\d{1,3}(?:\.\d{3}){2,})(?:[,٫](\d*))?$/, // 1.250.000,5
   /^(\d+)(?:[.٫](\d*))?$/, // 127.38
-  /^(\d+),(\d{0,2})$/, // 127,38
-  /^(\d+(?:,\d{3,})+)$/, // 45,0000: a digit added to a formatted number
+  /^(\d+(?:,\d+)+)$/, // 45,0000 and 1,250,00: a formatted number after an edit
 ];
 
 /** Reads a non-negative number as people type it, rounded to an integer. */

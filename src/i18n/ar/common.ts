@@ -21,7 +21,7 @@ export const common: ArabicTexts<typeof english> = {
   loadFailed: 'تعذّر التحميل',
   noAppForLink: 'لا يوجد على جهازك تطبيق يفتح هذا الرابط.',
   invalidNumber: 'أدخل رقماً، مثل 45,000.',
-  ambiguousNumber: 'النقطة قد تعني آلافاً أو كسوراً. اكتب الرقم بدونها.',
+  ambiguousNumber: 'الفاصلة قد تعني آلافاً أو كسوراً. اكتب الرقم بدونها.',
   tabs: {
     feed: 'الرئيسية',
     search: 'البحث',

@@ -18,7 +18,7 @@ export const common = {
   loadFailed: "We couldn't load this",
   noAppForLink: 'No app on this device can open that.',
   invalidNumber: 'Enter a number, such as 45,000.',
-  ambiguousNumber: 'The dot could mean thousands or decimals. Write the number without it.',
+  ambiguousNumber: 'The separator could mean thousands or decimals. Write the number without it.',
   tabs: {
     feed: 'Feed',
     search: 'Search',
