@@ -1,9 +1,8 @@
-from functools import cached_property
-
 from django.db import models
 from django.db.models import Case, Q, When
 from django.db.models.functions import Cast
 from django.utils import timezone
+from django.utils.functional import cached_property
 
 from apps.accounts.models import User
 from apps.core.models import UUIDModel

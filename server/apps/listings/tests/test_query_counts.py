@@ -1,5 +1,7 @@
 import pytest
 
+from apps.listings.models import Listing
+from apps.listings.serializers import ListingSummarySerializer
 from apps.listings.services import add_favourite
 from apps.listings.tests.factories import ListingFactory
 from apps.media.tests.factories import MediaFactory
@@ -27,3 +29,15 @@ def test_query_count_of_a_full_page(
 
     with django_assert_num_queries(expected_query_count):
         assert user_client.get(path).status_code == 200
+
+
+def test_summaries_load_their_covers_in_one_query(django_assert_num_queries):
+    for listing in ListingFactory.create_batch(3):
+        MediaFactory(listing=listing, order=0, uploading=True)
+        MediaFactory(listing=listing, order=1, blurhash="cover")
+        MediaFactory(listing=listing, order=2)
+
+    with django_assert_num_queries(2):
+        summaries = ListingSummarySerializer(Listing.objects.with_summary(), many=True).data
+
+    assert [summary["cover"]["blurhash"] for summary in summaries] == ["cover"] * 3
