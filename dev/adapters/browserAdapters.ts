@@ -2,8 +2,10 @@ import type { Adapters } from '@/adapters/AdaptersContext';
 
 import { browserFileAdapter } from './browserFileAdapter';
 import { browserTokenStorage } from './browserTokenStorage';
+import { BrowserMapView } from './map/BrowserMapView';
 
 export const browserAdapters: Adapters = {
   files: browserFileAdapter,
+  map: { isConfigured: true, MapView: BrowserMapView },
   tokenStorage: browserTokenStorage,
 };

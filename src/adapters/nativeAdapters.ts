@@ -1,8 +1,10 @@
 import type { Adapters } from './AdaptersContext';
 import { nativeFileAdapter } from './files/nativeFileAdapter';
+import { createMapboxAdapter } from './map/createMapboxAdapter';
 import { secureTokenStorage } from './token-storage/secureTokenStorage';
 
 export const nativeAdapters: Adapters = {
   files: nativeFileAdapter,
+  map: createMapboxAdapter(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
   tokenStorage: secureTokenStorage,
 };

@@ -4,11 +4,12 @@ import { useEffect, useState } from 'react';
 
 import { useAdapters } from '@/adapters/AdaptersContext';
 import { FONT_ASSETS } from '@/constants/fonts';
+import { useFilterStore } from '@/store/useFilterStore';
 import { useSettingsStore } from '@/store/useSettingsStore';
 
 import { persistToken, restoreSession } from './restoreSession';
 
-const PERSISTED_STORES = [useSettingsStore];
+const PERSISTED_STORES = [useFilterStore, useSettingsStore];
 
 /** Loads the fonts, the persisted stores and the session, then hides the splash screen. */
 export function useIsAppReady(): boolean {

@@ -1,4 +1,5 @@
 import { createFakeFileAdapter } from './fakeFileAdapter';
+import { createFakeMap } from './fakeMap';
 
 export function createFakeTokenStorage(token = null) {
   return {
@@ -15,6 +16,7 @@ export function createFakeTokenStorage(token = null) {
 export function createFakeAdapters() {
   return {
     files: createFakeFileAdapter(),
+    map: createFakeMap(),
     tokenStorage: createFakeTokenStorage(),
   };
 }

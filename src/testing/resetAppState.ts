@@ -4,12 +4,13 @@ import { cleanup, configure } from '@testing-library/react-native';
 
 import { queryClient } from '@/lib/queryClient';
 import { useAuthStore } from '@/store/useAuthStore';
+import { useFilterStore } from '@/store/useFilterStore';
 import { useSettingsStore } from '@/store/useSettingsStore';
 import { useToastStore } from '@/store/useToastStore';
 
 import { resetFakeApi } from './fakeApi';
 
-const STORES = [useAuthStore, useSettingsStore, useToastStore];
+const STORES = [useFilterStore, useAuthStore, useSettingsStore, useToastStore];
 
 // Timers are fake in screen tests, so this covers a query's retry delay at no cost.
 configure({ asyncUtilTimeout: 5_000 });

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import type { ListingPurpose } from '@/types/api';
+
+const PURPOSES = [undefined, 'sale', 'rent'] as const;
+
+export interface PurposeControlProps {
+  value: ListingPurpose | undefined;
+  onChange: (purpose: ListingPurpose | undefined) => void;
+  variant?: 'onCard' | 'onNavy' | 'overlay';
+  className?: string;
+}
+
+export function PurposeControl(props: PurposeControlProps) {
+  const { t } = useTranslation();
+  const options = PURPOSES.map((value) => ({
+    value,
+    label: t(`search.purpose.${value ?? 'all'}`),
+  }));
+
+  return <SegmentedControl label={t('listing.fields.purpose')} options={options} {...props} />;
+}

@@ -1,0 +1,27 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+import { type ListingFilter, normalizeFilter } from '@/lib/listingFilter';
+
+import { createPersistOptions } from './persistence';
+
+/** The one filter of Feed, Search, Map and Nearby. */
+export const useFilterStore = create<ListingFilter>()(
+  persist((): ListingFilter => ({}), createPersistOptions('filter', 1)),
+);
+
+export function replaceFilter(filter: ListingFilter): void {
+  useFilterStore.setState(normalizeFilter(filter), true);
+}
+
+export function updateFilter(changes: ListingFilter): void {
+  replaceFilter({ ...useFilterStore.getState(), ...changes });
+}
+
+export function setFilterCity(cityId: string | undefined): void {
+  if (cityId !== useFilterStore.getState().cityId) updateFilter({ cityId, districtId: undefined });
+}
+
+export function clearFilter(): void {
+  replaceFilter({});
+}
