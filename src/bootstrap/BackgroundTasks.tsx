@@ -1,4 +1,7 @@
+import { useUploadQueue } from '@/hooks/useUploadQueue';
+
 /** Runs the hooks that live as long as the app and draw nothing. */
 export function BackgroundTasks() {
+  useUploadQueue();
   return null;
 }

@@ -4,12 +4,14 @@ import { useEffect, useState } from 'react';
 
 import { useAdapters } from '@/adapters/AdaptersContext';
 import { FONT_ASSETS } from '@/constants/fonts';
+import { useDraftStore } from '@/store/useDraftStore';
 import { useFilterStore } from '@/store/useFilterStore';
 import { useSettingsStore } from '@/store/useSettingsStore';
+import { useUploadStore } from '@/store/useUploadStore';
 
 import { persistToken, restoreSession } from './restoreSession';
 
-const PERSISTED_STORES = [useFilterStore, useSettingsStore];
+const PERSISTED_STORES = [useDraftStore, useUploadStore, useFilterStore, useSettingsStore];
 
 /** Loads the fonts, the persisted stores and the session, then hides the splash screen. */
 export function useIsAppReady(): boolean {

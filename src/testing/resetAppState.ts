@@ -4,13 +4,22 @@ import { cleanup, configure } from '@testing-library/react-native';
 
 import { queryClient } from '@/lib/queryClient';
 import { useAuthStore } from '@/store/useAuthStore';
+import { useDraftStore } from '@/store/useDraftStore';
 import { useFilterStore } from '@/store/useFilterStore';
 import { useSettingsStore } from '@/store/useSettingsStore';
 import { useToastStore } from '@/store/useToastStore';
+import { useUploadStore } from '@/store/useUploadStore';
 
 import { resetFakeApi } from './fakeApi';
 
-const STORES = [useFilterStore, useAuthStore, useSettingsStore, useToastStore];
+const STORES = [
+  useDraftStore,
+  useUploadStore,
+  useFilterStore,
+  useAuthStore,
+  useSettingsStore,
+  useToastStore,
+];
 
 // Timers are fake in screen tests, so this covers a query's retry delay at no cost.
 configure({ asyncUtilTimeout: 5_000 });

@@ -3,6 +3,7 @@ import type { MediaKind } from '@/types/api';
 export interface PickedMedia {
   /** A temporary location, which the system may purge. */
   uri: string;
+  mimeType?: string;
   durationSeconds: number | null;
   width: number;
   height: number;

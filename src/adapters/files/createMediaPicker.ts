@@ -18,8 +18,9 @@ export function createMediaPicker(durationUnitsPerSecond: number): FileAdapter['
       preferredAssetRepresentationMode:
         kind === 'video' ? RepresentationMode.Current : RepresentationMode.Compatible,
     });
-    return (assets ?? []).map(({ uri, width, height, duration }) => ({
+    return (assets ?? []).map(({ uri, mimeType, width, height, duration }) => ({
       uri,
+      mimeType,
       width,
       height,
       durationSeconds:

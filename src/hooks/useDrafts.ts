@@ -1,0 +1,13 @@
+import { useShallow } from 'zustand/react/shallow';
+
+import { type Draft, useDraftStore } from '@/store/useDraftStore';
+
+import { useSignedInUser } from './useSignedInUser';
+
+/** The signed-in user's drafts, most recently saved first. */
+export function useDrafts(): Draft[] {
+  const userId = useSignedInUser()?.id;
+  return useDraftStore(
+    useShallow(({ drafts }) => drafts.filter((draft) => draft.userId === userId)),
+  );
+}
