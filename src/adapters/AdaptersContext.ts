@@ -1,11 +1,13 @@
 import { createContext, useContext } from 'react';
 
+import type { DatePickerAdapter } from './date-picker/DatePickerAdapter';
 import type { FileAdapter } from './files/FileAdapter';
 import type { MapAdapter } from './map/MapAdapter';
 import type { TokenStorage } from './token-storage/TokenStorage';
 
 /** The phone-only modules, as the entry point provides them. */
 export interface Adapters {
+  datePicker: DatePickerAdapter;
   files: FileAdapter;
   map: MapAdapter;
   tokenStorage: TokenStorage;

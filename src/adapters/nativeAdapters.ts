@@ -1,9 +1,11 @@
 import type { Adapters } from './AdaptersContext';
+import { nativeDatePicker } from './date-picker/nativeDatePicker';
 import { nativeFileAdapter } from './files/nativeFileAdapter';
 import { createMapboxAdapter } from './map/createMapboxAdapter';
 import { secureTokenStorage } from './token-storage/secureTokenStorage';
 
 export const nativeAdapters: Adapters = {
+  datePicker: nativeDatePicker,
   files: nativeFileAdapter,
   map: createMapboxAdapter(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
   tokenStorage: secureTokenStorage,

@@ -33,3 +33,7 @@ export function hasErrorStatus(error: unknown, ...statuses: number[]): error is 
 export function isClientError(error: unknown): boolean {
   return error instanceof ApiError && error.status !== null && error.status < 500;
 }
+
+export function hasFieldError(error: unknown, fieldName: string): boolean {
+  return error instanceof ApiError && fieldName in error.fields;
+}

@@ -1,3 +1,4 @@
+import { createFakeDatePicker } from './fakeDatePicker';
 import { createFakeFileAdapter } from './fakeFileAdapter';
 import { createFakeMap } from './fakeMap';
 
@@ -15,6 +16,7 @@ export function createFakeTokenStorage(token = null) {
 
 export function createFakeAdapters() {
   return {
+    datePicker: createFakeDatePicker(),
     files: createFakeFileAdapter(),
     map: createFakeMap(),
     tokenStorage: createFakeTokenStorage(),

@@ -21,3 +21,8 @@ export type ListingSummary = Schemas['ListingSummary'];
 export type ListingType = Listing['type'];
 export type ListingPurpose = Listing['purpose'];
 export type ListingQuery = NonNullable<paths['/listings']['get']['parameters']['query']>;
+
+export type InspectionRequest = Schemas['InspectionRequest'];
+export type InspectionStatus = Schemas['InspectionStatus'];
+export type InspectionSlot = Schemas['InspectionSlot'];
+export type InspectionChanges = Schemas['PatchedInspectionUpdateRequest'];

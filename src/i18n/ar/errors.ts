@@ -10,4 +10,13 @@ export const errors: ArabicTexts<typeof english> = {
   permission_denied: 'ليست لديك صلاحية لهذا الإجراء.',
   not_found: 'لم يعد متاحاً',
   throttled: 'محاولات كثيرة. حاول مرة أخرى لاحقاً.',
+  inspection_already_open: 'لديك طلب فحص مفتوح لهذا العقار.',
+  inspection_not_for_sale: 'الفحص متاح للعقارات المعروضة للبيع فقط.',
+  inspection_own_listing: 'لا يمكنك طلب فحص لإعلانك.',
+  inspection_status_conflict: 'تغيّرت حالة الطلب للتو. راجع حالته الحالية.',
+  listing_unavailable: 'لم يعد هذا الإعلان متاحاً.',
+  report_not_pdf: 'هذا الملف ليس بصيغة PDF.',
+  report_truncated: 'ملف PDF غير مكتمل. نزّله أو صدّره من جديد.',
+  report_too_large: 'حجم الملف كبير. اضغطه ثم حاول مجدداً.',
+  requester_deleted: 'حذف مقدّم الطلب حسابه.',
 };

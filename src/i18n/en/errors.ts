@@ -8,4 +8,13 @@ export const errors = {
   permission_denied: "You don't have permission to do that.",
   not_found: 'No longer available',
   throttled: 'Too many attempts. Please try again later.',
+  inspection_already_open: 'You already have an open request for this property.',
+  inspection_not_for_sale: 'Inspections are only for properties that are for sale.',
+  inspection_own_listing: "You can't request an inspection of your own listing.",
+  inspection_status_conflict: 'This request has just changed. Check its latest status.',
+  listing_unavailable: 'This listing is no longer available.',
+  report_not_pdf: "That file isn't a PDF.",
+  report_truncated: 'That PDF is incomplete. Download or export it again.',
+  report_too_large: 'That PDF is too large. Compress it and try again.',
+  requester_deleted: 'The requester deleted their account.',
 };
