@@ -2,6 +2,7 @@ from collections.abc import Callable
 from functools import partial
 
 from dev.seeding.demo_data import DemoData
+from dev.seeding.engagement import seed_engagement
 from dev.seeding.inspections import seed_inspections
 from dev.seeding.listings import seed_listings
 from dev.seeding.users import seed_users
@@ -15,5 +16,6 @@ def list_steps(demo_data: DemoData) -> dict[str, Callable[[DemoData], None]]:
             f"listings of {name}": partial(seed_listings, property_name=name)
             for name in demo_data.read_json("properties.json")
         },
+        "views and favourites": seed_engagement,
         "inspections": seed_inspections,
     }
