@@ -31,8 +31,8 @@ function getAuthorizationHeader(): string | null {
 }
 
 apiClient.interceptors.request.use((request) => {
+  request.headers.Authorization ??= getAuthorizationHeader();
   request.headers.set({
-    Authorization: getAuthorizationHeader(),
     'Accept-Language': useSettingsStore.getState().locale,
     'X-Device-Id': getInstallationId(),
   });

@@ -20,3 +20,8 @@ export const useAuthStore = create<AuthState>()(
     partialize: ({ user }) => ({ user }),
   }),
 );
+
+/** Stores a newer copy of `user`, unless they have signed out since it was requested. */
+export function replaceStoredUser(user: User): void {
+  if (useAuthStore.getState().user?.id === user.id) useAuthStore.setState({ user });
+}

@@ -13,12 +13,33 @@ export interface Settings {
   theme: ThemePreference;
 }
 
-export const useSettingsStore = create<Settings>()(
+interface SettingsState extends Settings {
+  /** Choices that no account has received yet, because they were made as a guest or offline. */
+  unsavedSettings: Partial<Settings> | null;
+}
+
+export const useSettingsStore = create<SettingsState>()(
   persist(
-    (): Settings => ({ locale: 'ar', digits: 'latin', theme: 'system' }),
+    (): SettingsState => ({
+      locale: 'ar',
+      digits: 'latin',
+      theme: 'system',
+      unsavedSettings: null,
+    }),
     createPersistOptions('settings', 1),
   ),
 );
+
+export function changeSettings(changes: Partial<Settings>): void {
+  useSettingsStore.setState(({ unsavedSettings }) => ({
+    ...changes,
+    unsavedSettings: { ...unsavedSettings, ...changes },
+  }));
+}
+
+export function pickSettings({ locale, digits, theme }: Settings): Settings {
+  return { locale, digits, theme };
+}
 
 export function selectDigitSystem({ locale, digits }: Settings): DigitSystem {
   return locale === 'ar' ? digits : 'latin';

@@ -8,6 +8,8 @@ export interface Page<Item> {
 }
 
 export type User = Schemas['User'];
+export type UserUpdate = Schemas['PatchedUserUpdateRequest'];
+export type Session = Schemas['Session'];
 export type Locale = User['locale'];
 export type ThemePreference = User['theme'];
 

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Play from 'lucide-react-native/icons/play';
@@ -16,8 +17,15 @@ import type { Listing } from '@/types/api';
 import { FavouriteButton } from './FavouriteButton';
 import { ListingFacts } from './ListingFacts';
 import { ListingPrice } from './ListingPrice';
+import { SelectionMark } from './SelectionMark';
 
-export function ListingCard({ listing }: { listing: Listing }) {
+interface ListingCardProps {
+  listing: Listing;
+  /** Makes the card a checkbox instead of a link. */
+  selection?: { isSelected: boolean; onToggle: () => void };
+}
+
+export function ListingCard({ listing, selection }: ListingCardProps) {
   const { t } = useTranslation();
   const { formatDuration, formatTimeAgo } = useFormatters();
   const { formatListingLocation, formatListingPrice, formatListingTitle } = useListingFormatters();
@@ -26,12 +34,18 @@ export function ListingCard({ listing }: { listing: Listing }) {
   const title = formatListingTitle(listing);
 
   return (
-    <View className="overflow-hidden rounded-2xl border border-border bg-card">
+    <View
+      className={clsx(
+        'overflow-hidden rounded-2xl border',
+        selection?.isSelected ? 'border-primary bg-tint' : 'border-border bg-card',
+      )}
+    >
       <Pressable
-        role="link"
+        role={selection ? 'checkbox' : 'link'}
+        aria-checked={selection?.isSelected}
         aria-label={`${title}, ${formatListingPrice(listing)}`}
         className="active:opacity-80"
-        onPress={() => router.push(`/listings/${listing.id}`)}
+        onPress={selection?.onToggle ?? (() => router.push(`/listings/${listing.id}`))}
       >
         <View>
           <Photo url={cover?.thumbUrl} blurhash={cover?.blurhash} className="h-[200px]" />
@@ -39,6 +53,7 @@ export function ListingCard({ listing }: { listing: Listing }) {
             <Badge tone="gold" label={t(`listing.purpose.${listing.purpose}`)} />
             <Badge tone="overlay" label={t(`listing.type.${listing.type}`)} />
           </View>
+          {selection && <SelectionMark isSelected={selection.isSelected} />}
           {video && (
             <Badge
               tone="overlay"
@@ -73,9 +88,11 @@ export function ListingCard({ listing }: { listing: Listing }) {
           </View>
         </View>
       </Pressable>
-      <View className="absolute end-3 top-3">
-        <FavouriteButton listing={listing} />
-      </View>
+      {!selection && (
+        <View className="absolute end-3 top-3">
+          <FavouriteButton listing={listing} />
+        </View>
+      )}
     </View>
   );
 }

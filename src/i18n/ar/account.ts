@@ -1,4 +1,82 @@
 import type { ArabicTexts } from '../ArabicTexts';
 import type { account as english } from '../en/account';
 
-export const account: ArabicTexts<typeof english> = {};
+export const account: ArabicTexts<typeof english> = {
+  signIn: {
+    title: 'سجّل الدخول إلى لقطة',
+    hint: 'بلا كلمة مرور. سنرسل إليك رمز تحقق.',
+    method: 'طريقة الدخول',
+    firstUse: 'أول مرة؟ ننشئ حسابك بالرمز نفسه.',
+  },
+  phone: {
+    method: 'الجوال',
+    label: 'رقم الجوال',
+    invalid: 'أدخل رقم جوال صحيحاً، مثل 0501234567.',
+    change: 'استخدام رقم آخر',
+    reminders: 'التذكير برسالة نصية',
+    verified: 'مؤكَّد',
+    missing: 'إضافة',
+    addTitle: 'أضف رقم جوالك',
+    addHint: 'لتسجّل الدخول به، وتستقبل الاتصالات على الإعلانات التي تختارها.',
+    changeTitle: 'تغيير رقم الجوال',
+    changeHint: 'رقمك الحالي\n{{phone}}',
+    saved: 'تم حفظ رقم جوالك.',
+  },
+  email: {
+    method: 'البريد',
+    label: 'البريد الإلكتروني',
+    invalid: 'أدخل بريداً إلكترونياً صحيحاً، مثل name@example.com.',
+    change: 'استخدام بريد آخر',
+    reminders: 'التذكير بالبريد',
+  },
+  code: {
+    send: 'إرسال الرمز',
+    title: 'أدخل رمز التحقق',
+    hint: 'أرسلنا رمزاً من ستة أرقام إلى\n{{recipient}}',
+    label: 'رمز التحقق',
+    verify: 'تأكيد',
+    resendIn: 'يمكنك طلب رمز جديد بعد {{time}}',
+    resend: 'إرسال رمز جديد',
+    resent: 'أرسلنا إليك رمزاً جديداً.',
+  },
+  throttled_zero: 'محاولات كثيرة. حاول مرة أخرى بعد قليل.',
+  throttled_one: 'محاولات كثيرة. حاول مرة أخرى بعد دقيقة.',
+  throttled_two: 'محاولات كثيرة. حاول مرة أخرى بعد دقيقتين.',
+  throttled_few: 'محاولات كثيرة. حاول مرة أخرى بعد {{count, number}} دقائق.',
+  throttled_many: 'محاولات كثيرة. حاول مرة أخرى بعد {{count, number}} دقيقة.',
+  throttled_other: 'محاولات كثيرة. حاول مرة أخرى بعد {{count, number}} دقيقة.',
+  name: {
+    label: 'الاسم',
+    firstUseTitle: 'ما اسمك؟',
+    editTitle: 'تعديل الاسم',
+    hint: 'يظهر اسمك في إعلاناتك ومحادثاتك.',
+    required: 'أدخل اسمك.',
+    continue: 'متابعة',
+  },
+  guest: {
+    title: 'حيّاك في لقطة',
+    hint: 'سجّل الدخول لتحفظ المفضلة وتراسل المعلنين وتطلب الفحص الهندسي.',
+  },
+  profile: {
+    coordinator: 'منسق الفحص',
+    addListingHint: 'اعرضه بالفيديو للمشترين والمستأجرين.',
+    myListings: 'إعلاناتي',
+    myInspections: 'طلباتي للفحص',
+    account: 'الحساب',
+    remindersHint: 'عندما تفوتك رسالة أو تحديث.',
+    blockedUsers: 'المحظورون',
+  },
+  settings: {
+    title: 'التفضيلات',
+    language: 'اللغة',
+    digits: 'الأرقام',
+    theme: 'المظهر',
+    themes: { system: 'تلقائي', light: 'فاتح', dark: 'داكن' },
+  },
+  signOut: {
+    label: 'تسجيل الخروج',
+    title: 'تسجيل الخروج من لقطة؟',
+    message: 'لن تصلك الإشعارات على هذا الجوال. تبقى مفضلتك وإعلاناتك ومحادثاتك محفوظة في حسابك.',
+    confirm: 'نعم، سجّل خروجي',
+  },
+};

@@ -39,4 +39,10 @@ export const common: ArabicTexts<typeof english> = {
     title: 'حدث خطأ غير متوقع',
     hint: 'مسوداتك وحسابك بأمان. جرّب فتح الصفحة من جديد.',
   },
+  discard: {
+    title: 'الخروج دون حفظ؟',
+    message: 'ستفقد ما أدخلته.',
+    confirm: 'خروج',
+    cancel: 'متابعة التعديل',
+  },
 };

@@ -19,4 +19,10 @@ export const errors: ArabicTexts<typeof english> = {
   report_truncated: 'ملف PDF غير مكتمل. نزّله أو صدّره من جديد.',
   report_too_large: 'حجم الملف كبير. اضغطه ثم حاول مجدداً.',
   requester_deleted: 'حذف مقدّم الطلب حسابه.',
+  invalid_code: 'الرمز غير صحيح. تأكد منه وحاول مرة أخرى.',
+  code_expired: 'انتهت صلاحية الرمز. اطلب رمزاً جديداً.',
+  code_attempts_exceeded: 'محاولات خاطئة كثيرة. اطلب رمزاً جديداً.',
+  sms_unavailable: 'لا يمكننا إرسال رسالة نصية إلى هذا الرقم. استخدم البريد الإلكتروني.',
+  phone_in_use: 'هذا الرقم مسجّل في حساب آخر.',
+  account_suspended: 'تم إيقاف هذا الحساب.',
 };

@@ -36,4 +36,10 @@ export const common = {
     title: 'Something went wrong',
     hint: 'Your drafts and account are safe. Try opening the screen again.',
   },
+  discard: {
+    title: 'Leave without saving?',
+    message: "What you've entered will be lost.",
+    confirm: 'Leave',
+    cancel: 'Keep editing',
+  },
 };

@@ -17,4 +17,10 @@ export const errors = {
   report_truncated: 'That PDF is incomplete. Download or export it again.',
   report_too_large: 'That PDF is too large. Compress it and try again.',
   requester_deleted: 'The requester deleted their account.',
+  invalid_code: "That code isn't right. Check it and try again.",
+  code_expired: 'That code has expired. Request a new one.',
+  code_attempts_exceeded: 'Too many wrong attempts. Request a new code.',
+  sms_unavailable: "We can't send an SMS to this number. Use email instead.",
+  phone_in_use: 'This number belongs to another account.',
+  account_suspended: 'This account has been suspended.',
 };

@@ -18,6 +18,7 @@ export const favourites = {
     selectionLimit: 'You can compare up to three properties.',
     submit: 'Compare ({{value, number}})',
     lowest: 'Lowest',
+    compactPrice: 'SAR {{price}}',
     notApplicable: 'Not applicable',
     mixedPurposes: 'Sale and rent prices are ranked separately.',
     empty: {

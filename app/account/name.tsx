@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { GuestAccountScreen } from '@/components/account/GuestAccountScreen';
+import { NameForm } from '@/components/account/NameForm';
+import { useUpdateUser } from '@/hooks/useAccountMutations';
+import { useSignedInUser } from '@/hooks/useSignedInUser';
+import { navigateBack } from '@/lib/navigation';
+
+export default function NameScreen() {
+  const { t } = useTranslation();
+  const user = useSignedInUser();
+  const { mutate, isPending, isSuccess } = useUpdateUser();
+
+  if (!user) return <GuestAccountScreen title={t('account.name.label')} />;
+
+  return (
+    <NameForm
+      title={t('account.name.editTitle')}
+      submitLabel={t('common.save')}
+      initialName={user.displayName}
+      isSaving={isPending || isSuccess}
+      onSubmit={(displayName) => mutate({ displayName }, { onSuccess: navigateBack })}
+    />
+  );
+}

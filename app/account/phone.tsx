@@ -1,0 +1,43 @@
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useTranslation } from 'react-i18next';
+
+import { AccountFormLayout } from '@/components/account/AccountFormLayout';
+import { CodeStep } from '@/components/account/CodeStep';
+import { GuestAccountScreen } from '@/components/account/GuestAccountScreen';
+import { IdentifierCard } from '@/components/account/IdentifierCard';
+import { useChangePhone } from '@/hooks/useAccountMutations';
+import { useIdentifierForm } from '@/hooks/useIdentifierForm';
+import { useSignedInUser } from '@/hooks/useSignedInUser';
+import { formatPhone } from '@/lib/phone';
+
+export default function PhoneScreen() {
+  const { t } = useTranslation();
+  const user = useSignedInUser();
+  const form = useIdentifierForm();
+  const phoneChange = useChangePhone();
+
+  if (!user) return <GuestAccountScreen title={t('account.phone.label')} />;
+  if (form.recipient) {
+    return (
+      <CodeStep
+        identifier={form.recipient}
+        verification={phoneChange}
+        onBack={form.clearRecipient}
+      />
+    );
+  }
+
+  return (
+    <AccountFormLayout
+      icon={Smartphone}
+      title={t(user.phone ? 'account.phone.changeTitle' : 'account.phone.addTitle')}
+      hint={
+        user.phone
+          ? t('account.phone.changeHint', { phone: formatPhone(user.phone) })
+          : t('account.phone.addHint')
+      }
+    >
+      <IdentifierCard isPhoneOnly form={form} />
+    </AccountFormLayout>
+  );
+}

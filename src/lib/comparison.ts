@@ -1,0 +1,19 @@
+import type { Listing } from '@/types/api';
+
+export const MIN_COMPARED_LISTINGS = 2;
+export const MAX_COMPARED_LISTINGS = 3;
+const MONTHS_PER_YEAR = 12;
+
+/** Rent is per year, so that monthly and yearly listings are comparable. */
+export function getComparablePricePerM2({ priceSar, areaM2, rentPeriod }: Listing): number {
+  return (priceSar * (rentPeriod === 'monthly' ? MONTHS_PER_YEAR : 1)) / areaM2;
+}
+
+/** Ranks `listing` among those of its own purpose. Where all of them are equal, none is lowest. */
+export function hasLowestPricePerM2(listing: Listing, listings: Listing[]): boolean {
+  const prices = listings
+    .filter(({ purpose }) => purpose === listing.purpose)
+    .map(getComparablePricePerM2);
+  const price = getComparablePricePerM2(listing);
+  return price === Math.min(...prices) && price < Math.max(...prices);
+}
