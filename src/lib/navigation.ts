@@ -7,7 +7,7 @@ export function navigateBack(): void {
 }
 
 /** Switches to a tab, and closes the screens that cover the tabs. */
-export function openTab(path: '/search' | '/map'): void {
+export function openTab(path: '/' | '/search' | '/map'): void {
   if (router.canDismiss()) router.dismissTo(path);
   else router.navigate(path);
 }

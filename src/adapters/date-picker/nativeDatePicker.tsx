@@ -1,6 +1,9 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  type BaseProps,
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
-import { useCallback } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 import type { DatePickerAdapter, DatePickerProps } from './DatePickerAdapter';
@@ -8,47 +11,60 @@ import type { DatePickerAdapter, DatePickerProps } from './DatePickerAdapter';
 const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 const SUNDAY = 0;
 
-/** Parses in the device's time zone, in which the picker both shows and reports its value. */
-function parseValue(mode: DatePickerProps['mode'], value: string): Date {
-  return new Date(mode === 'date' ? `${value}T12:00:00` : `2000-01-01T${value}:00`);
-}
-
-function NativePicker({
+/** Converts through the device's time zone, in which the picker shows and reports its value. */
+function buildValueProps({
   mode,
   value,
   minValue,
   maxValue,
-  locale,
-  colorScheme,
   onChange,
-  onDismiss,
-}: DatePickerProps) {
-  const handleValueChange = useCallback(
-    (_event: unknown, date: Date) => onChange(format(date, PATTERNS[mode])),
-    [mode, onChange],
-  );
-  const sharedProps = {
-    mode,
-    value: parseValue(mode, value),
-    minimumDate: minValue ? parseValue(mode, minValue) : undefined,
-    maximumDate: maxValue ? parseValue(mode, maxValue) : undefined,
-    onValueChange: handleValueChange,
+}: DatePickerProps): BaseProps {
+  const parseValue = (text: string): Date =>
+    new Date(mode === 'date' ? `${text}T12:00:00` : `2000-01-01T${text}:00`);
+  return {
+    value: parseValue(value),
+    minimumDate: minValue ? parseValue(minValue) : undefined,
+    maximumDate: maxValue ? parseValue(maxValue) : undefined,
+    onValueChange: (_event, date) => onChange(format(date, PATTERNS[mode])),
   };
+}
 
-  return Platform.OS === 'android' ? (
-    <DateTimePicker {...sharedProps} firstDayOfWeek={SUNDAY} onDismiss={onDismiss} />
-  ) : (
-    // Only the spinner follows `locale`. The keyword overrides a Hijri system calendar.
+/** The library's component reopens its dialog whenever a callback changes, so this opens it once. */
+function AndroidPicker(props: DatePickerProps) {
+  const { mode, onDismiss } = props;
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...buildValueProps(props),
+      mode,
+      firstDayOfWeek: SUNDAY,
+      onDismiss,
+      onError: onDismiss,
+    }),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+
+  return null;
+}
+
+/** Only the spinner follows `locale`, whose keyword asks for Gregorian on a Hijri phone. */
+function IosPicker(props: DatePickerProps) {
+  return (
     <DateTimePicker
-      {...sharedProps}
+      {...buildValueProps(props)}
+      mode={props.mode}
       display="spinner"
-      locale={`${locale}@calendar=gregorian`}
-      themeVariant={colorScheme}
+      locale={`${props.locale}@calendar=gregorian`}
+      themeVariant={props.colorScheme}
+      accessibilityLabel={props.label}
     />
   );
 }
 
-export const nativeDatePicker: DatePickerAdapter = {
-  presentation: Platform.OS === 'android' ? 'dialog' : 'inline',
-  Picker: NativePicker,
-};
+export const nativeDatePicker: DatePickerAdapter =
+  Platform.OS === 'android'
+    ? { presentation: 'dialog', Picker: AndroidPicker }
+    : { presentation: 'inline', Picker: IosPicker };

@@ -11,6 +11,7 @@ interface ConfirmSheetProps extends SheetVisibility, PropsWithChildren {
   /** Names the consequence. */
   message: string;
   confirmLabel: string;
+  confirmVariant?: 'danger' | 'primary';
   cancelLabel?: string;
   isPending?: boolean;
   onConfirm: () => void;
@@ -19,6 +20,7 @@ interface ConfirmSheetProps extends SheetVisibility, PropsWithChildren {
 export function ConfirmSheet({
   message,
   confirmLabel,
+  confirmVariant = 'danger',
   cancelLabel,
   isPending,
   onConfirm,
@@ -35,7 +37,7 @@ export function ConfirmSheet({
       {children}
       <View className="gap-1 pt-2">
         <Button
-          variant="danger"
+          variant={confirmVariant}
           label={confirmLabel}
           isLoading={isPending}
           onPress={() => onConfirm()}

@@ -28,6 +28,8 @@ interface SheetProps extends SheetVisibility, PropsWithChildren {
   title: string;
   /** A fixed height without padding, for children that bring their own bottom-sheet list. */
   isTall?: boolean;
+  /** Leaves vertical drags to the children, such as a picker wheel. */
+  hasOwnGestures?: boolean;
 }
 
 /**
@@ -44,7 +46,7 @@ function SheetBackdrop(props: BottomSheetBackdropProps) {
   );
 }
 
-function OpenSheet({ title, isTall, onClose, children }: SheetProps) {
+function OpenSheet({ title, isTall, hasOwnGestures, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
@@ -79,6 +81,7 @@ function OpenSheet({ title, isTall, onClose, children }: SheetProps) {
       topInset={insets.top}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       enableDynamicSizing={!isTall}
+      enableContentPanningGesture={!hasOwnGestures}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}

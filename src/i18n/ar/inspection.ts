@@ -13,6 +13,7 @@ export const inspection: ArabicTexts<typeof english> = {
   },
   slot: { morning: 'صباحاً', evening: 'مساءً' },
   schedule: '{{day}}، {{time}}',
+  tilePattern: { weekday: 'EEEE', month: 'MMMM' },
   offer: {
     title: 'افحص قبل أن تشتري',
     hint: 'يفحص مهندس مختص العقار ويرسل لك تقريراً مكتوباً.',
@@ -120,9 +121,8 @@ export const inspection: ArabicTexts<typeof english> = {
     emptyHint: 'تظهر الطلبات هنا فور وصولها إلى هذه المرحلة.',
     overdue: 'متأخر',
     requester: 'مقدّم الطلب',
-    deletedRequester: 'مستخدم محذوف',
+    unnamedRequester: 'بلا اسم',
     call: 'الاتصال بمقدّم الطلب',
-    openInMaps: 'افتح في الخرائط',
     nextStep: 'الخطوة التالية',
     saved: 'تم الحفظ وإبلاغ مقدّم الطلب.',
     appointmentTitle: 'حدّد موعد الفحص',

@@ -10,6 +10,8 @@ export const inspection = {
   },
   slot: { morning: 'Morning', evening: 'Evening' },
   schedule: '{{day}}, {{time}}',
+  /** date-fns patterns for a calendar tile. Arabic does not abbreviate these names. */
+  tilePattern: { weekday: 'EEE', month: 'MMM' },
   offer: {
     title: 'Inspect before you buy',
     hint: 'An engineer checks the property and sends you a written report.',
@@ -113,9 +115,8 @@ export const inspection = {
     emptyHint: 'Requests appear here as soon as they reach this step.',
     overdue: 'Overdue',
     requester: 'Requester',
-    deletedRequester: 'Deleted user',
+    unnamedRequester: 'No name',
     call: 'Call requester',
-    openInMaps: 'Open in maps',
     nextStep: 'Next step',
     saved: 'Saved. The requester was notified.',
     appointmentTitle: 'Set the appointment',
