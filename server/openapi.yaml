@@ -2771,6 +2771,9 @@ components:
     UserBlock:
       type: object
       properties:
+        id:
+          type: string
+          readOnly: true
         user:
           allOf:
           - $ref: '#/components/schemas/PublicUser'
@@ -2781,6 +2784,7 @@ components:
           readOnly: true
       required:
       - createdAt
+      - id
       - user
     UserRole:
       enum:

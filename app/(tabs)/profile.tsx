@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AccountRows } from '@/components/account/AccountRows';
 import { ActivityRows } from '@/components/account/ActivityRows';
 import { AddListingCard } from '@/components/account/AddListingCard';
+import { DeleteAccountRow } from '@/components/account/DeleteAccountRow';
 import { DisplaySettingsRows } from '@/components/account/DisplaySettingsRows';
 import { GuestCard } from '@/components/account/GuestCard';
 import { LanguageToggle } from '@/components/account/LanguageToggle';
@@ -30,6 +31,7 @@ export default function ProfileScreen() {
           {user && (
             <RowGroup>
               <SignOutRow />
+              <DeleteAccountRow user={user} />
             </RowGroup>
           )}
         </View>

@@ -2,6 +2,7 @@ import type { Adapters } from '@/adapters/AdaptersContext';
 
 import { browserDatePicker } from './browserDatePicker';
 import { browserFileAdapter } from './browserFileAdapter';
+import { browserShareSheet } from './browserShareSheet';
 import { browserTokenStorage } from './browserTokenStorage';
 import { BrowserMapView } from './map/BrowserMapView';
 
@@ -9,5 +10,6 @@ export const browserAdapters: Adapters = {
   datePicker: browserDatePicker,
   files: browserFileAdapter,
   map: { isConfigured: true, MapView: BrowserMapView },
+  shareSheet: browserShareSheet,
   tokenStorage: browserTokenStorage,
 };

@@ -3,6 +3,7 @@ import { createContext, useContext } from 'react';
 import type { DatePickerAdapter } from './date-picker/DatePickerAdapter';
 import type { FileAdapter } from './files/FileAdapter';
 import type { MapAdapter } from './map/MapAdapter';
+import type { ShareSheet } from './share-sheet/ShareSheet';
 import type { TokenStorage } from './token-storage/TokenStorage';
 
 /** The phone-only modules, as the entry point provides them. */
@@ -10,6 +11,7 @@ export interface Adapters {
   datePicker: DatePickerAdapter;
   files: FileAdapter;
   map: MapAdapter;
+  shareSheet: ShareSheet;
   tokenStorage: TokenStorage;
 }
 

@@ -2,11 +2,13 @@ import type { Adapters } from './AdaptersContext';
 import { nativeDatePicker } from './date-picker/nativeDatePicker';
 import { nativeFileAdapter } from './files/nativeFileAdapter';
 import { createMapboxAdapter } from './map/createMapboxAdapter';
+import { nativeShareSheet } from './share-sheet/nativeShareSheet';
 import { secureTokenStorage } from './token-storage/secureTokenStorage';
 
 export const nativeAdapters: Adapters = {
   datePicker: nativeDatePicker,
   files: nativeFileAdapter,
   map: createMapboxAdapter(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
+  shareSheet: nativeShareSheet,
   tokenStorage: secureTokenStorage,
 };

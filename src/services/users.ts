@@ -15,3 +15,7 @@ export async function changePhone(change: Schemas['PhoneChangeRequest']): Promis
   const { data } = await apiClient.put<User>('/me/phone', change);
   return data;
 }
+
+export async function deleteCurrentUser(): Promise<void> {
+  await apiClient.delete('/me');
+}

@@ -19,6 +19,7 @@ export function createFakeAdapters() {
     datePicker: createFakeDatePicker(),
     files: createFakeFileAdapter(),
     map: createFakeMap(),
+    shareSheet: { shareMessage: jest.fn(async () => {}) },
     tokenStorage: createFakeTokenStorage(),
   };
 }

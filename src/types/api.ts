@@ -28,3 +28,8 @@ export type InspectionRequest = Schemas['InspectionRequest'];
 export type InspectionStatus = Schemas['InspectionStatus'];
 export type InspectionSlot = Schemas['InspectionSlot'];
 export type InspectionChanges = Schemas['PatchedInspectionUpdateRequest'];
+
+export type AbuseReason = Schemas['AbuseReason'];
+export type AbuseReportRequest = Schemas['AbuseReportRequest'];
+export type PublicProfile = Schemas['PublicProfile'];
+export type UserBlock = Schemas['UserBlock'];

@@ -45,11 +45,12 @@ class AbuseReportSerializer(serializers.ModelSerializer[AbuseReport]):
 
 
 class UserBlockSerializer(serializers.ModelSerializer[UserBlock]):
+    id = serializers.CharField(read_only=True)
     user = PublicUserSerializer(source="blocked", read_only=True)
 
     class Meta:
         model = UserBlock
-        fields = ["user", "created_at"]
+        fields = ["id", "user", "created_at"]
         read_only_fields = fields
 
 

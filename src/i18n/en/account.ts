@@ -73,4 +73,18 @@ export const account = {
       'This phone will stop receiving your notifications. Your favourites, listings and messages stay in your account.',
     confirm: 'Yes, sign out',
   },
+  deletion: {
+    label: 'Delete account',
+    title: 'Delete your account?',
+    message: "This takes effect at once and can't be undone.",
+    consequences: {
+      profile: 'Your name, phone, email and favourites are erased.',
+      listings: 'Your listings, drafts, photos and videos are deleted.',
+      inspections: 'Open inspections are cancelled, and your inspection reports are deleted.',
+      messages: 'Messages you sent stay with the other person, under “Deleted user”.',
+    },
+    confirm: 'Delete permanently',
+    cancel: 'Keep my account',
+    done: 'Your account has been deleted.',
+  },
 };

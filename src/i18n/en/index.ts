@@ -1,4 +1,5 @@
 import { account } from './account';
+import { advertiser } from './advertiser';
 import { chat } from './chat';
 import { common } from './common';
 import { details } from './details';
@@ -15,6 +16,7 @@ import { search } from './search';
 
 export const en = {
   account,
+  advertiser,
   chat,
   common,
   details,

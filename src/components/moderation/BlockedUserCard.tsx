@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { UserText } from '@/components/ui/UserText';
+import { useUnblockUser } from '@/hooks/useBlocks';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { requireOnline } from '@/lib/guards';
+import type { UserBlock } from '@/types/api';
+
+export function BlockedUserCard({ block: { user, createdAt } }: { block: UserBlock }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const isOnline = useIsOnline();
+  const unblock = useUnblockUser();
+
+  return (
+    <Card className="flex-row items-center">
+      <Avatar name={user.displayName} />
+      <View className="flex-1">
+        <UserText variant="row" weight="semibold" align="start" numberOfLines={2}>
+          {user.displayName}
+        </UserText>
+        <Text variant="caption" color="muted">
+          {t('moderation.blockedUsers.since', { date: formatDate(createdAt) })}
+        </Text>
+      </View>
+      <Button
+        variant="secondary"
+        size="small"
+        label={t('moderation.unblock.label')}
+        aria-label={t('moderation.unblock.namedLabel', { name: user.displayName })}
+        // The list recycles this card, so its pending mutation may be for another user.
+        isLoading={unblock.isPending && unblock.variables === user.id}
+        isDimmed={!isOnline}
+        onPress={() => requireOnline(() => unblock.mutate(user.id))}
+      />
+    </Card>
+  );
+}
