@@ -182,6 +182,123 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
+  /conversations:
+    get:
+      operationId: conversations_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedConversationList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+    post:
+      operationId: conversations_create
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConversationCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Conversation'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Conversation'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /conversations/{id}:
+    get:
+      operationId: conversations_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Conversation'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /conversations/{id}/messages:
+    get:
+      operationId: conversations_messages_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMessageList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
+  /conversations/unread-count:
+    get:
+      operationId: conversations_unread_count_retrieve
+      description: Count the caller's unread messages in all conversations.
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ApiError'
   /favourites:
     get:
       operationId: favourites_list
@@ -1412,6 +1529,77 @@ components:
       - id
       - nameAr
       - nameEn
+    Conversation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        listingId:
+          type: string
+          format: uuid
+          readOnly: true
+        seekerId:
+          type: string
+          format: uuid
+          readOnly: true
+        advertiserId:
+          type: string
+          format: uuid
+          readOnly: true
+        lastMessageAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        chatChannelId:
+          type: string
+          description: The collapse key of this conversation's notifications, on the
+            server and the phone.
+          readOnly: true
+        listing:
+          allOf:
+          - $ref: '#/components/schemas/ListingSummary'
+          readOnly: true
+        otherParty:
+          allOf:
+          - $ref: '#/components/schemas/Participant'
+          readOnly: true
+        lastMessage:
+          allOf:
+          - $ref: '#/components/schemas/Message'
+          readOnly: true
+          nullable: true
+        unreadCount:
+          type: integer
+          readOnly: true
+        readOnlyReason:
+          readOnly: true
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/ReadOnlyReason'
+          - $ref: '#/components/schemas/Null'
+      required:
+      - advertiserId
+      - chatChannelId
+      - id
+      - lastMessage
+      - lastMessageAt
+      - listing
+      - listingId
+      - otherParty
+      - readOnlyReason
+      - seekerId
+      - unreadCount
+    ConversationCreateRequest:
+      type: object
+      properties:
+        listingId:
+          type: string
+          format: uuid
+      required:
+      - listingId
     DevicePlatform:
       enum:
       - ios
@@ -2052,6 +2240,66 @@ components:
       - paused
       - removed
       type: string
+    ListingSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        ownerId:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          allOf:
+          - $ref: '#/components/schemas/ListingType'
+          readOnly: true
+        purpose:
+          allOf:
+          - $ref: '#/components/schemas/ListingPurpose'
+          readOnly: true
+        rentPeriod:
+          readOnly: true
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/RentPeriod'
+          - $ref: '#/components/schemas/Null'
+        priceSar:
+          type: integer
+          readOnly: true
+        city:
+          allOf:
+          - $ref: '#/components/schemas/CitySummary'
+          readOnly: true
+        district:
+          allOf:
+          - $ref: '#/components/schemas/DistrictSummary'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ListingStatus'
+          readOnly: true
+        showPhone:
+          type: boolean
+          readOnly: true
+        cover:
+          allOf:
+          - $ref: '#/components/schemas/MediaCover'
+          readOnly: true
+          nullable: true
+      required:
+      - city
+      - cover
+      - district
+      - id
+      - ownerId
+      - priceSar
+      - purpose
+      - rentPeriod
+      - showPhone
+      - status
+      - type
     ListingType:
       enum:
       - apartment
@@ -2269,6 +2517,73 @@ components:
       - ready
       - failed
       type: string
+    Message:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        conversationId:
+          type: string
+          format: uuid
+          readOnly: true
+        senderId:
+          type: string
+          format: uuid
+          readOnly: true
+        sequence:
+          type: integer
+          readOnly: true
+          description: Position in the conversation, from 1 and without gaps.
+        text:
+          type: string
+          readOnly: true
+        sentAt:
+          type: string
+          format: date-time
+          readOnly: true
+        readAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - conversationId
+      - id
+      - readAt
+      - senderId
+      - sentAt
+      - sequence
+      - text
+    MessageReadRequest:
+      type: object
+      properties:
+        conversationId:
+          type: string
+          format: uuid
+        messageId:
+          type: string
+          format: uuid
+      required:
+      - conversationId
+      - messageId
+    MessageSendRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        conversationId:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - conversationId
+      - text
     NearbyListing:
       type: object
       properties:
@@ -2410,6 +2725,59 @@ components:
       - type
       - updatedAt
       - viewCount
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/NotificationKind'
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        body:
+          type: string
+          readOnly: true
+        path:
+          type: string
+          readOnly: true
+          description: The app route that a tap opens.
+        collapseKey:
+          type: string
+          readOnly: true
+          description: A notification replaces earlier ones with the same key.
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - body
+      - collapseKey
+      - createdAt
+      - id
+      - kind
+      - path
+      - title
+    NotificationAckRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+    NotificationKind:
+      enum:
+      - message
+      - listing_active
+      - listing_media_failed
+      - inspection_updated
+      - inspection_desk
+      type: string
     'Null':
       enum:
       - null
@@ -2453,6 +2821,19 @@ components:
       - pausedCount
       - processingCount
       - viewCount
+    PaginatedConversationList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Conversation'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - results
+      - nextCursor
     PaginatedInspectionRequestList:
       type: object
       properties:
@@ -2473,6 +2854,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Listing'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - results
+      - nextCursor
+    PaginatedMessageList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
         nextCursor:
           type: string
           nullable: true
@@ -2508,6 +2902,23 @@ components:
       required:
       - results
       - nextCursor
+    Participant:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        displayName:
+          type: string
+          readOnly: true
+        isDeleted:
+          type: boolean
+          readOnly: true
+      required:
+      - displayName
+      - id
+      - isDeleted
     PatchedInspectionUpdateRequest:
       type: object
       properties:
@@ -2666,6 +3077,38 @@ components:
       - createdAt
       - displayName
       - id
+    ReadOnlyReason:
+      enum:
+      - user_deleted
+      - user_blocked
+      - user_unavailable
+      - listing_removed
+      type: string
+    ReadReceipt:
+      type: object
+      description: The reader has read the other party's messages up to and including
+        this one.
+      properties:
+        conversationId:
+          type: string
+          format: uuid
+        messageId:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+        readerId:
+          type: string
+          format: uuid
+        readAt:
+          type: string
+          format: date-time
+      required:
+      - conversationId
+      - messageId
+      - readAt
+      - readerId
+      - sequence
     RentPeriod:
       enum:
       - monthly
@@ -2708,12 +3151,43 @@ components:
       required:
       - code
       - identifier
+    SocketAuthRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+      required:
+      - token
+    SocketError:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          nullable: true
+          description: The id in the refused frame's data.
+        code:
+          type: string
+        detail:
+          type: string
+      required:
+      - code
+      - detail
+      - id
     Theme:
       enum:
       - system
       - light
       - dark
       type: string
+    UnreadCount:
+      type: object
+      properties:
+        unreadCount:
+          type: integer
+      required:
+      - unreadCount
     User:
       type: object
       properties:

@@ -279,6 +279,7 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
     "TITLE": "Laqta API",
     "VERSION": "1.0.0",
     "COMPONENT_SPLIT_REQUEST": True,
+    "DEFAULT_GENERATOR_CLASS": "apps.chat.schema.SocketSchemaGenerator",
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {

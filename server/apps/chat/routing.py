@@ -1,3 +1,7 @@
 from typing import Any
 
-websocket_urlpatterns: list[Any] = []
+from django.urls import path
+
+from apps.chat.consumers import SocketConsumer
+
+websocket_urlpatterns: list[Any] = [path("ws", SocketConsumer.as_asgi())]

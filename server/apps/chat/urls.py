@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.chat import views
+
+urlpatterns = [
+    path("conversations", views.ConversationListView.as_view()),
+    path("conversations/unread-count", views.UnreadCountView.as_view()),
+    path("conversations/<uuid:id>", views.ConversationDetailView.as_view()),
+    path("conversations/<uuid:id>/messages", views.MessageListView.as_view()),
+]

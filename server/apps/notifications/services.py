@@ -21,6 +21,7 @@ def create_notification(
 ) -> Notification:
     """Store a notification in the recipient's language, and queue its delivery on commit."""
     notification_id = uuid4()
+    now = timezone.now()
     notification = Notification.objects.create(
         id=notification_id,
         recipient=recipient,
@@ -29,7 +30,8 @@ def create_notification(
         body=body.translate(recipient.locale),
         path=path,
         collapse_key=collapse_key or str(notification_id),
-        reminder_due_at=timezone.now() + REMINDER_DELAY,
+        created_at=now,
+        reminder_due_at=now + REMINDER_DELAY,
     )
     # A broker failure is only logged: `requeue_unpublished_notifications` retries from the row.
     transaction.on_commit(lambda: deliver_notification.delay(notification_id), robust=True)
