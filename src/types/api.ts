@@ -33,3 +33,8 @@ export type AbuseReason = Schemas['AbuseReason'];
 export type AbuseReportRequest = Schemas['AbuseReportRequest'];
 export type PublicProfile = Schemas['PublicProfile'];
 export type UserBlock = Schemas['UserBlock'];
+
+export type Conversation = Schemas['Conversation'];
+export type Message = Schemas['Message'];
+export type ReadReceipt = Schemas['ReadReceipt'];
+export type PushNotification = Schemas['Notification'];
