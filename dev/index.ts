@@ -1,4 +1,5 @@
 import './preview.css';
+import './ignorePlayRejections';
 
 import { registerApp } from '@/bootstrap/registerApp';
 

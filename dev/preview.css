@@ -37,3 +37,19 @@ textarea {
 #root .text-right {
   text-align: var(--layout-end);
 }
+
+/* The browser has no snapToInterval. */
+[data-testid='feed-list'] {
+  scroll-snap-type: y mandatory;
+  overflow-anchor: none;
+}
+
+[data-testid='feed-page'] {
+  scroll-snap-align: start;
+  scroll-snap-stop: always;
+}
+
+/* A dragged image would take the pointer from a carousel. */
+img {
+  -webkit-user-drag: none;
+}

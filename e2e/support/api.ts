@@ -19,7 +19,10 @@ export async function callApi<Result = void>(
 ): Promise<Result> {
   const response = await fetch(API_URL + path, {
     method,
-    headers: { 'X-Device-Id': randomUUID(), ...(user && { Authorization: `Bearer ${user.token}` }) },
+    headers: {
+      'X-Device-Id': randomUUID(),
+      ...(user && { Authorization: `Bearer ${user.token}` }),
+    },
     body: body && encodeBody(body),
   });
   const text = await response.text();

@@ -32,3 +32,7 @@ export async function updateListing(
   const { data } = await apiClient.patch<Listing>(getListingPath(listingId), changes);
   return data;
 }
+
+export async function recordListingView(listingId: string): Promise<void> {
+  await apiClient.post(`${getListingPath(listingId)}/view`);
+}

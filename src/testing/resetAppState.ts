@@ -6,6 +6,7 @@ import { queryClient } from '@/lib/queryClient';
 import { useAuthStore } from '@/store/useAuthStore';
 import { useDraftStore } from '@/store/useDraftStore';
 import { useFilterStore } from '@/store/useFilterStore';
+import { usePlaybackStore } from '@/store/usePlaybackStore';
 import { useSettingsStore } from '@/store/useSettingsStore';
 import { useToastStore } from '@/store/useToastStore';
 import { useUploadStore } from '@/store/useUploadStore';
@@ -13,6 +14,7 @@ import { useUploadStore } from '@/store/useUploadStore';
 import { resetFakeApi } from './fakeApi';
 
 const STORES = [
+  usePlaybackStore,
   useDraftStore,
   useUploadStore,
   useFilterStore,

@@ -1,1 +1,17 @@
-export const feed = {};
+export const feed = {
+  adLicense: 'Ad licence {{licenseNumber}}',
+  likeCount_one: '{{count, number}} like',
+  likeCount_other: '{{count, number}} likes',
+  photoPosition: 'Photo {{position, number}} of {{total, number}}',
+  video: {
+    failed: "The video couldn't be played",
+    mute: 'Turn sound off',
+    unmute: 'Turn sound on',
+    position: 'Video position',
+  },
+  end: {
+    title: "You've seen them all",
+    hint: 'New properties appear at the top as soon as they are published.',
+    action: 'Back to the top',
+  },
+};

@@ -1,0 +1,53 @@
+import type { VideoPlayer } from 'expo-video';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { useFavourite } from '@/hooks/useFavourite';
+import { useListingView } from '@/hooks/useListingView';
+import { getListingVideo } from '@/lib/listingMedia';
+import type { Listing } from '@/types/api';
+
+import { FeedActions } from './FeedActions';
+import { FeedCardInfo } from './FeedCardInfo';
+import { FeedCardMedia } from './FeedCardMedia';
+
+/** In a shorter card, the action column with its captions would reach the header. */
+const MIN_CAPTIONED_HEIGHT = 620;
+
+interface FeedCardProps {
+  listing: Listing;
+  height: number;
+  player: VideoPlayer | undefined;
+  isActive: boolean;
+  onVideoSettled: (listingId: string) => void;
+}
+
+export const FeedCard = memo(function FeedCard({
+  listing,
+  height,
+  player,
+  isActive,
+  onVideoSettled,
+}: FeedCardProps) {
+  const { addFavourite } = useFavourite(listing);
+  const hasVideo = getListingVideo(listing) !== undefined;
+  useListingView(listing.id, { isOnScreen: isActive, hasVideo, player });
+
+  return (
+    <View testID="feed-page" aria-hidden={!isActive} className="overflow-hidden" style={{ height }}>
+      {/* The list recycles cards. The key discards the previous listing's playback state. */}
+      <FeedCardMedia
+        key={listing.id}
+        listing={listing}
+        player={player}
+        isActive={isActive}
+        onDoubleTap={addFavourite}
+        onVideoSettled={() => onVideoSettled(listing.id)}
+      />
+      <View pointerEvents="box-none" className="flex-1 flex-row items-end gap-1 pb-6 pe-1.5 ps-4">
+        <FeedCardInfo listing={listing} />
+        <FeedActions listing={listing} hasCaptions={height >= MIN_CAPTIONED_HEIGHT} />
+      </View>
+    </View>
+  );
+});

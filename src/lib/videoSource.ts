@@ -1,0 +1,32 @@
+import NetInfo from '@react-native-community/netinfo';
+import type { VideoSourceObject } from 'expo-video';
+
+import { usePlaybackStore } from '@/store/usePlaybackStore';
+import type { Media } from '@/types/api';
+
+const SLOW_CELLULAR_GENERATIONS = ['2g', '3g'];
+/** If a stall affected one card only, a slow connection would stall on every second card. */
+export const STALL_EXPIRY_MS = 2 * 60_000;
+
+export function hasStalledRecently(): boolean {
+  const { stalledAt } = usePlaybackStore.getState();
+  return stalledAt !== null && Date.now() - stalledAt < STALL_EXPIRY_MS;
+}
+
+async function isOnSlowCellularNetwork(): Promise<boolean> {
+  const { type, details } = await NetInfo.fetch();
+  return (
+    type === 'cellular' && SLOW_CELLULAR_GENERATIONS.includes(details.cellularGeneration ?? '')
+  );
+}
+
+/** Selects the 480p rendition on 2G or 3G or after a stall, and the 720p one otherwise. */
+export async function selectVideoSource({
+  url,
+  lowBitrateUrl,
+}: Pick<Media, 'url' | 'lowBitrateUrl'>): Promise<VideoSourceObject> {
+  const isConnectionSlow = hasStalledRecently() || (await isOnSlowCellularNetwork());
+  const uri = (isConnectionSlow && lowBitrateUrl) || url || undefined;
+  // The video of a draft is a local file, which the cache cannot proxy.
+  return { uri, useCaching: uri?.startsWith('http') };
+}
