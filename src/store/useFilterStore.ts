@@ -1,3 +1,4 @@
+import { hashKey } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
@@ -10,8 +11,11 @@ export const useFilterStore = create<ListingFilter>()(
   persist((): ListingFilter => ({}), createPersistOptions('filter', 1)),
 );
 
+/** An equal filter keeps the current object, so that no screen resets its position. */
 export function replaceFilter(filter: ListingFilter): void {
-  useFilterStore.setState(normalizeFilter(filter), true);
+  const nextFilter = normalizeFilter(filter);
+  if (hashKey([nextFilter]) === hashKey([useFilterStore.getState()])) return;
+  useFilterStore.setState(nextFilter, true);
 }
 
 export function updateFilter(changes: ListingFilter): void {

@@ -38,3 +38,9 @@ export type Conversation = Schemas['Conversation'];
 export type Message = Schemas['Message'];
 export type ReadReceipt = Schemas['ReadReceipt'];
 export type PushNotification = Schemas['Notification'];
+
+export type ListingCount = Schemas['ListingCount'];
+export type MapListings = Schemas['MapMarkers'];
+export type MapCluster = Schemas['MapCluster'];
+export type MapPin = Schemas['MapPin'];
+export type NearbyPage = Schemas['PaginatedNearbyListingList'];

@@ -14,7 +14,7 @@ interface CitySheetProps extends SheetVisibility {
   onSelectAll?: () => void;
 }
 
-/** Picks one city, and closes itself. */
+/** Picks one city. It closes before it reports the choice, so `onSelect` can open another sheet. */
 export function CitySheet({
   selectedCityId,
   onSelect,
@@ -30,8 +30,8 @@ export function CitySheet({
       label={t('search.allCities')}
       isSelected={!selectedCityId}
       onPress={() => {
-        onSelectAll();
         onClose();
+        onSelectAll();
       }}
     />
   );
@@ -45,8 +45,8 @@ export function CitySheet({
         selectedIds={selectedCityId ? [selectedCityId] : []}
         firstRow={allCitiesRow}
         onPress={(city) => {
-          onSelect(city);
           onClose();
+          onSelect(city);
         }}
       />
     </Sheet>

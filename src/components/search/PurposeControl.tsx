@@ -1,3 +1,4 @@
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -8,7 +9,7 @@ const PURPOSES = [undefined, 'sale', 'rent'] as const;
 export interface PurposeControlProps {
   value: ListingPurpose | undefined;
   onChange: (purpose: ListingPurpose | undefined) => void;
-  variant?: 'onCard' | 'onNavy' | 'overlay';
+  variant?: ComponentProps<typeof SegmentedControl>['variant'];
   className?: string;
 }
 

@@ -21,6 +21,12 @@ const VARIANTS = {
     subtitleColor: 'on-navy-muted',
     backButtonVariant: 'onNavy',
   },
+  overlay: {
+    className: '',
+    titleColor: 'on-navy',
+    subtitleColor: 'on-navy',
+    backButtonVariant: 'overlay',
+  },
 } as const;
 
 export interface ScreenHeaderProps {

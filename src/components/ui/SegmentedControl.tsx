@@ -6,6 +6,12 @@ import { Text } from './Text';
 
 const VARIANTS = {
   onCard: { track: 'bg-field', thumb: 'bg-primary', color: 'muted', selectedColor: 'on-primary' },
+  floating: {
+    track: 'bg-card',
+    thumb: 'bg-primary',
+    color: 'foreground',
+    selectedColor: 'on-primary',
+  },
   onNavy: { track: 'bg-white/10', thumb: 'bg-white', color: 'on-navy', selectedColor: 'navy' },
   overlay: { track: 'bg-black/45', thumb: 'bg-white', color: 'on-navy', selectedColor: 'navy' },
 } as const;

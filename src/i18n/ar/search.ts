@@ -24,6 +24,7 @@ export const search: ArabicTexts<typeof english> = {
   noOptions: { title: 'لا يوجد اسم مطابق', hint: 'تأكد من الإملاء، أو اكتب جزءاً من الاسم.' },
   min: 'من',
   max: 'إلى',
+  noLimit: 'بلا حد',
   price: {
     minLabel: 'أقل سعر',
     maxLabel: 'أعلى سعر',
@@ -59,11 +60,12 @@ export const search: ArabicTexts<typeof english> = {
   resultCount_few: '{{count, number}} نتائج',
   resultCount_many: '{{count, number}} نتيجة',
   resultCount_other: '{{count, number}} نتيجة',
-  cappedResultCount: 'أكثر من {{value, number}} نتيجة',
+  cappedResultCount: '{{value, number}}+ نتيجة',
   sortBy: 'الترتيب',
   currentSort: 'الترتيب: {{sort}}',
   sort: { newest: 'الأحدث', price_asc: 'الأقل سعراً', price_desc: 'الأعلى سعراً' },
-  views: { list: 'قائمة', feed: 'فيديو', map: 'خريطة' },
+  view: 'طريقة العرض',
+  views: { list: 'قائمة', feed: 'فيديو' },
   noMatch: {
     title: 'لا توجد عقارات مطابقة',
     hint: 'أزل أحد خيارات التصفية أو وسّع نطاق السعر لترى المزيد.',

@@ -1,6 +1,6 @@
 export const map = {
   unavailable: "The map isn't available right now",
-  showList: 'Show as a list',
+  showList: 'Show list',
   listingCount_one: '1 property',
   listingCount_other: '{{count, number}} properties',
   inThisArea: 'In this area',
@@ -8,12 +8,15 @@ export const map = {
   noneInArea: 'No properties in this area',
   showAll: 'Show all',
   listingsFailed: "Properties didn't load",
+  listingGoneHint: 'The advertiser has just paused or removed it.',
+  backToMap: 'Back to the map',
   yourPosition: 'Your location',
   distance: '{{distance}} km',
   nearby: {
     toggle: 'Nearby',
     title: 'Near you',
     cityTitle: 'Near central {{city}}',
+    changeCity: 'Change city',
     locating: 'Finding your location…',
     radius: 'Within {{radiusKm, number}} km, nearest first',
     approximateRadius: 'Within {{radiusKm, number}} km, distances are approximate',

@@ -17,6 +17,7 @@ export const search = {
   noOptions: { title: 'No name matches', hint: 'Check the spelling, or type part of the name.' },
   min: 'Min',
   max: 'Max',
+  noLimit: 'No limit',
   price: {
     minLabel: 'Minimum price',
     maxLabel: 'Maximum price',
@@ -50,7 +51,8 @@ export const search = {
   sortBy: 'Sort by',
   currentSort: 'Sort by: {{sort}}',
   sort: { newest: 'Newest', price_asc: 'Lowest price', price_desc: 'Highest price' },
-  views: { list: 'List', feed: 'Videos', map: 'Map' },
+  view: 'View',
+  views: { list: 'List', feed: 'Feed' },
   noMatch: {
     title: 'No properties match',
     hint: 'Remove a filter or widen the price range to see more.',

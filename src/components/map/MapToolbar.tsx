@@ -1,0 +1,47 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FilterButton } from '@/components/search/FilterButton';
+import { FilterChips } from '@/components/search/FilterChips';
+import { PurposeToggle } from '@/components/search/PurposeToggle';
+import { Chip } from '@/components/ui/Chip';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { FLOATING_SHADOW } from '@/constants/theme';
+
+export const MAP_TOOLBAR_HEIGHT = 104;
+
+interface MapToolbarProps {
+  isNearbyOpen: boolean;
+  onToggleNearby: () => void;
+}
+
+export function MapToolbar({ isNearbyOpen, onToggleNearby }: MapToolbarProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View className="absolute inset-x-0 gap-1 pt-3" style={{ top: insets.top }}>
+      <View className="flex-row items-center gap-2 px-4">
+        <View className="flex-1 rounded-full" style={FLOATING_SHADOW}>
+          <PurposeToggle variant="floating" />
+        </View>
+        <FilterButton variant="floating" />
+      </View>
+      <FilterChips
+        isPurposeHidden
+        leading={
+          <Chip
+            role="checkbox"
+            icon={LocateFixed}
+            label={t('map.nearby.toggle')}
+            isSelected={isNearbyOpen}
+            onPress={onToggleNearby}
+          />
+        }
+      />
+      <OfflineBanner className="self-center rounded-full" />
+    </View>
+  );
+}

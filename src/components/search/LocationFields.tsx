@@ -1,0 +1,69 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Signpost from 'lucide-react-native/icons/signpost';
+import { useState } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useCities, useDistricts } from '@/hooks/useCities';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { SearchFormValues } from '@/lib/searchForm';
+
+import { CitySheet } from './CitySheet';
+import { DistrictSheet } from './DistrictSheet';
+
+export function LocationFields() {
+  const { t } = useTranslation();
+  const { getLocalizedName } = useFormatters();
+  const { control, setValue } = useFormContext<SearchFormValues>();
+  const [cityId, districtIds] = useWatch({ control, name: ['cityId', 'districtId'] });
+  const [openSheet, setOpenSheet] = useState<'city' | 'cityThenDistrict' | 'district' | null>(null);
+  const city = useCities().data?.find(({ id }) => id === cityId);
+  const firstDistrict = useDistricts(cityId).data?.find(({ id }) => id === districtIds[0]);
+
+  function selectCity(selectedCityId: string | null): void {
+    if (selectedCityId !== cityId) setValue('districtId', []);
+    setValue('cityId', selectedCityId);
+    if (selectedCityId && openSheet === 'cityThenDistrict') setOpenSheet('district');
+  }
+
+  function getDistrictsLabel(): string {
+    if (districtIds.length === 0) return t('search.allDistricts');
+    if (districtIds.length === 1 && firstDistrict) return getLocalizedName(firstDistrict);
+    return t('search.districtCount', { count: districtIds.length });
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon={MapPin}
+          label={t('listing.fields.city')}
+          value={cityId ? city && getLocalizedName(city) : t('search.allCities')}
+          onPress={() => setOpenSheet('city')}
+        />
+        <ListRow
+          icon={Signpost}
+          label={t('listing.fields.district')}
+          value={getDistrictsLabel()}
+          onPress={() => setOpenSheet(cityId ? 'district' : 'cityThenDistrict')}
+        />
+      </RowGroup>
+      <CitySheet
+        isOpen={openSheet === 'city' || openSheet === 'cityThenDistrict'}
+        selectedCityId={cityId}
+        onSelect={({ id }) => selectCity(id)}
+        onSelectAll={() => selectCity(null)}
+        onClose={() => setOpenSheet(null)}
+      />
+      <DistrictSheet
+        isOpen={openSheet === 'district'}
+        cityId={cityId}
+        selectedIds={districtIds}
+        onChange={(selectedIds) => setValue('districtId', selectedIds)}
+        onClose={() => setOpenSheet(null)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+
+import type { ListingFilter } from '@/lib/listingFilter';
+import { MAX_ZOOM, parseBoundingBox } from '@/lib/mapGeometry';
+import { useFilterStore } from '@/store/useFilterStore';
+import type { MapCluster, MapListings, MapPin } from '@/types/api';
+import type { BoundingBox, MapRegion, MapTarget } from '@/types/geo';
+
+/** The share of the map's height, from the bottom, that a pin's card may cover. */
+const CARD_HEIGHT_RATIO = 0.4;
+
+export interface MapArea {
+  bbox: BoundingBox;
+  listingCount: number;
+  isSinglePoint: boolean;
+}
+
+interface Selection {
+  pin?: MapPin;
+  area?: MapArea;
+}
+
+interface MapSelection extends Selection {
+  selectMarker: (markerId: string) => void;
+  selectArea: (area: MapArea) => void;
+  clearSelection: () => void;
+}
+
+export function useMapSelection(
+  listings: MapListings | undefined,
+  region: MapRegion | null,
+  setTarget: (target: MapTarget) => void,
+): MapSelection {
+  const filter = useFilterStore();
+  const [selection, setSelection] = useState<Selection & { filter?: ListingFilter }>({});
+  const { pin, area }: Selection = selection.filter === filter ? selection : {};
+
+  function selectPin(pressedPin: MapPin, { bbox: [, south, , north], zoom }: MapRegion): void {
+    const { lat, lng } = pressedPin;
+    setSelection({ pin: pressedPin, filter });
+    if (lat < south + (north - south) * CARD_HEIGHT_RATIO)
+      setTarget({ center: { lat, lng }, zoom });
+  }
+
+  function selectCluster(cluster: MapCluster, { zoom }: MapRegion): void {
+    const bbox = parseBoundingBox(cluster.bbox);
+    if (cluster.isSinglePoint) return setSelection({ area: { ...cluster, bbox }, filter });
+    setSelection({});
+    // The server's grid changes at whole zoom levels.
+    setTarget({ bbox, minZoom: Math.floor(zoom) + 1, maxZoom: MAX_ZOOM });
+  }
+
+  return {
+    pin,
+    area,
+    selectMarker: (markerId) => {
+      if (!listings || !region) return;
+      const pressedPin = listings.pins.find(({ id }) => id === markerId);
+      const cluster = listings.clusters.find(({ id }) => id === markerId);
+      if (pressedPin) selectPin(pressedPin, region);
+      else if (cluster) selectCluster(cluster, region);
+    },
+    selectArea: (selectedArea) => setSelection({ area: selectedArea, filter }),
+    clearSelection: () => setSelection({}),
+  };
+}

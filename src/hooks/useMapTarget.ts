@@ -1,0 +1,53 @@
+import { useMutation } from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
+
+import { countActiveFilters, type ListingFilter } from '@/lib/listingFilter';
+import { createPointBoundingBox, mergeBoundingBoxes, parseBoundingBox } from '@/lib/mapGeometry';
+import { fetchMapListings } from '@/services/discovery';
+import { useFilterStore } from '@/store/useFilterStore';
+import type { BoundingBox, MapRegion, MapTarget } from '@/types/geo';
+
+const RIYADH: MapTarget = { center: { lat: 24.74, lng: 46.7 }, zoom: 10 };
+const WORLD: MapRegion = { bbox: [-180, -90, 180, 90], zoom: 0 };
+
+interface MapTargetState {
+  target: MapTarget;
+  setTarget: (target: MapTarget) => void;
+  showAllMatches: () => void;
+}
+
+async function fetchMatchesExtent(filter: ListingFilter): Promise<BoundingBox | null> {
+  const { clusters, pins } = await fetchMapListings(filter, WORLD);
+  return mergeBoundingBoxes([
+    ...clusters.map((cluster) => parseBoundingBox(cluster.bbox)),
+    ...pins.map(createPointBoundingBox),
+  ]);
+}
+
+/** A filter set on another screen moves the map to its matches. One changed on the map does not. */
+export function useMapTarget(): MapTargetState {
+  const [target, setTarget] = useState(RIYADH);
+  const lastSeenFilter = useRef<ListingFilter>(null);
+  const { mutate: fetchExtent } = useMutation({
+    mutationFn: fetchMatchesExtent,
+    onSuccess: (bbox) => bbox && setTarget({ bbox }),
+  });
+
+  useFocusEffect(
+    useCallback(() => {
+      // Search applies its form on blur, which follows this screen's first focus.
+      const frameId = requestAnimationFrame(() => {
+        const filter = useFilterStore.getState();
+        if (filter !== lastSeenFilter.current && countActiveFilters(filter) > 0)
+          fetchExtent(filter);
+      });
+      return () => {
+        cancelAnimationFrame(frameId);
+        lastSeenFilter.current = useFilterStore.getState();
+      };
+    }, [fetchExtent]),
+  );
+
+  return { target, setTarget, showAllMatches: () => fetchExtent(useFilterStore.getState()) };
+}
