@@ -12,3 +12,5 @@ export const LISTING_LIMITS = {
   maxVideoMegabytes: 200,
   maxVideoSeconds: 90,
 } as const;
+
+export const BYTES_PER_MEGABYTE = 1024 * 1024;

@@ -3,6 +3,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useAdapters } from '@/adapters/AdaptersContext';
+import { removeOrphanedUploads } from '@/lib/localListingData';
 import { refreshUpload } from '@/lib/uploads/synchronization';
 import { transferUpload } from '@/lib/uploads/transferUpload';
 import {
@@ -29,6 +30,7 @@ export function useUploadQueue(): void {
   useStatusPolling(uploads);
   useFinishedUploadRemoval(uploads);
   useLocalCopyDeletion();
+  useEffect(() => removeOrphanedUploads(), []);
 }
 
 function useTransfer(mediaId: string | undefined): void {

@@ -1,10 +1,12 @@
-import { removeDrafts } from '@/store/useDraftStore';
+import { type DraftKey, isSameDraft, removeDrafts, useDraftStore } from '@/store/useDraftStore';
 import { removeUploads } from '@/store/useUploadStore';
 
+import { getMediaIds } from './listing-form/schema';
+
 /** Uploads that belong to the published version of the listing continue. */
-export function discardDraft(listingId: string): void {
-  removeDrafts((draft) => draft.listingId === listingId);
-  removeUploads((upload) => upload.listingId === listingId && !upload.isAttached);
+export function discardDraft(key: DraftKey): void {
+  removeDrafts((draft) => isSameDraft(draft, key));
+  removeUploads((upload) => isSameDraft(upload, key) && !upload.isAttached);
 }
 
 export function deleteLocalListingData(listingId: string): void {
@@ -15,4 +17,12 @@ export function deleteLocalListingData(listingId: string): void {
 export function deleteLocalUserData(userId: string): void {
   removeDrafts((draft) => draft.userId === userId);
   removeUploads((upload) => upload.userId === userId);
+}
+
+/** Removes files that were still being added when their form closed. No form may be open. */
+export function removeOrphanedUploads(): void {
+  const draftMediaIds = useDraftStore
+    .getState()
+    .drafts.flatMap(({ values }) => getMediaIds(values));
+  removeUploads(({ id, isAttached }) => !isAttached && !draftMediaIds.includes(id));
 }

@@ -7,13 +7,19 @@ import type { EditBaseline } from '@/lib/listing-form/values';
 
 import { createPersistOptions } from './persistence';
 
-export interface Draft {
+export interface DraftKey {
   userId: string;
   listingId: string;
+}
+
+export interface DraftContent extends DraftKey {
   values: ListingFormValues;
   step: FormStep;
   /** Null for a listing that has not been published. */
   editBaseline: EditBaseline | null;
+}
+
+export interface Draft extends DraftContent {
   savedAt: string;
 }
 
@@ -26,11 +32,15 @@ export const useDraftStore = create<DraftState>()(
   persist((): DraftState => ({ drafts: [] }), createPersistOptions('drafts', 1)),
 );
 
-export function saveDraft(draft: Omit<Draft, 'savedAt'>): void {
+export function isSameDraft(first: DraftKey, second: DraftKey): boolean {
+  return first.userId === second.userId && first.listingId === second.listingId;
+}
+
+export function saveDraft(draft: DraftContent): void {
   useDraftStore.setState(({ drafts }) => ({
     drafts: [
       { ...draft, savedAt: new Date().toISOString() },
-      ...drafts.filter(({ listingId }) => listingId !== draft.listingId),
+      ...drafts.filter((storedDraft) => !isSameDraft(storedDraft, draft)),
     ],
   }));
 }

@@ -11,7 +11,7 @@ export type UploadErrorCode = NonNullable<Media['errorCode']> | 'file_missing' |
 /** A picked file, kept on the device until its media is attached and ready. `id` is the media's. */
 export interface Upload extends Pick<
   Media,
-  'id' | 'kind' | 'sizeBytes' | 'receivedBytes' | 'thumbUrl' | 'durationS'
+  'id' | 'kind' | 'sizeBytes' | 'receivedBytes' | 'thumbUrl' | 'durationS' | 'width' | 'height'
 > {
   userId: string;
   listingId: string;

@@ -35,7 +35,7 @@ export function DraftCard({ draft }: { draft: Draft }) {
 
   function deleteDraft(): void {
     setIsConfirmingDeletion(false);
-    discardDraft(listingId);
+    discardDraft(draft);
   }
 
   return (
@@ -60,7 +60,7 @@ export function DraftCard({ draft }: { draft: Draft }) {
           </Text>
         </View>
       </View>
-      <UploadSummary items={items} />
+      <UploadSummary items={items.filter((item) => item.hasLocalCopy)} />
       <View className="flex-row gap-2">
         <Button
           variant="secondary"

@@ -5,6 +5,11 @@ export const listingForm: ArabicTexts<typeof english> = {
   newTitle: 'إعلان جديد',
   editTitle: 'تعديل الإعلان',
   stepPosition: 'الخطوة {{position, number}} من {{total, number}}',
+  previousStep: 'السابق',
+  guest: {
+    title: 'أضف عقارك',
+    hint: 'سجّل الدخول لتنشر إعلانك بالصور وجولة فيديو.',
+  },
   steps: {
     basics: 'العقار',
     details: 'التفاصيل',
@@ -14,6 +19,7 @@ export const listingForm: ArabicTexts<typeof english> = {
     review: 'المراجعة',
   },
   basics: {
+    purposeAndPrice: 'الغرض والسعر',
     rentPeriod: 'مدة الإيجار',
     yearly: 'سنوي',
     monthly: 'شهري',
@@ -22,6 +28,7 @@ export const listingForm: ArabicTexts<typeof english> = {
     monthlyPrice: 'الإيجار الشهري',
   },
   details: {
+    title: 'المساحة والغرف',
     increase: 'زيادة {{label}}',
     decrease: 'إنقاص {{label}}',
     descriptionPlaceholder: 'عمر العقار، التشطيب، الواجهة، عرض الشارع، الخدمات القريبة…',
@@ -42,6 +49,8 @@ export const listingForm: ArabicTexts<typeof english> = {
     addVideo: 'أضف فيديو',
     videoHint:
       'حتى {{maxVideoSeconds, number}} ثانية و{{maxVideoMegabytes, number}} ميجابايت. صوّر بالطول ليملأ الشاشة.',
+    size: '{{megabytes, number}} ميجابايت',
+    removeVideo: 'إزالة الفيديو',
     backgroundHint: 'أكمل إعلانك أثناء رفع الملفات. يستمر الرفع ما دام التطبيق مفتوحاً.',
     removeItem: 'إزالة {{label}}',
     retryItem: 'إعادة رفع {{label}}',
@@ -70,9 +79,9 @@ export const listingForm: ArabicTexts<typeof english> = {
     hint: 'حرّك الخريطة لوضع الدبوس على عقارك',
     useMyLocation: 'استخدم موقعي',
     approximate: 'موقعك تقريبي. حرّك الخريطة لضبط الدبوس.',
-    locationFailed: 'تعذّر تحديد موقعك. حرّك الخريطة لوضع الدبوس.',
-    locationDenied: 'إذن الموقع غير مفعّل. فعّله أو حرّك الخريطة لوضع الدبوس.',
     openSettings: 'الإعدادات',
+    locationFailed: '{{reason}}. حرّك الخريطة لوضع الدبوس.',
+    chooseDistrict: 'اختر الحي',
     choose: 'اختر',
     resolving: 'جارٍ التحديد…',
   },
@@ -89,6 +98,8 @@ export const listingForm: ArabicTexts<typeof english> = {
   review: {
     preview: 'هكذا يظهر إعلانك في الرئيسية',
     editStep: 'تعديل {{label}}',
+    uploadHint: 'يمكنك النشر الآن. أبقِ التطبيق مفتوحاً حتى يكتمل الرفع.',
+    hasVideo: 'مضافة',
     noVideo: 'لا يوجد',
     contactMethod: 'طريقة التواصل',
     publish: 'نشر',

@@ -2,6 +2,11 @@ export const listingForm = {
   newTitle: 'New listing',
   editTitle: 'Edit listing',
   stepPosition: 'Step {{position, number}} of {{total, number}}',
+  previousStep: 'Back',
+  guest: {
+    title: 'Add your property',
+    hint: 'Sign in to publish listings with photos and a video tour.',
+  },
   steps: {
     basics: 'Basics',
     details: 'Details',
@@ -11,6 +16,7 @@ export const listingForm = {
     review: 'Review',
   },
   basics: {
+    purposeAndPrice: 'Purpose and price',
     rentPeriod: 'Rent period',
     yearly: 'Yearly',
     monthly: 'Monthly',
@@ -19,6 +25,7 @@ export const listingForm = {
     monthlyPrice: 'Monthly rent',
   },
   details: {
+    title: 'Area and rooms',
     increase: 'Increase {{label}}',
     decrease: 'Decrease {{label}}',
     descriptionPlaceholder: 'Age, finish, facade, street width, what is nearby…',
@@ -39,6 +46,8 @@ export const listingForm = {
     addVideo: 'Add a video',
     videoHint:
       'Up to {{maxVideoSeconds, number}} seconds and {{maxVideoMegabytes, number}} MB. Film upright to fill the screen.',
+    size: '{{megabytes, number}} MB',
+    removeVideo: 'Remove the video',
     backgroundHint: 'Carry on while your files upload. Uploads continue as long as Laqta is open.',
     removeItem: 'Remove {{label}}',
     retryItem: 'Retry {{label}}',
@@ -67,9 +76,9 @@ export const listingForm = {
     hint: 'Move the map to put the pin on your property',
     useMyLocation: 'Use my location',
     approximate: 'Your location is approximate. Move the map to adjust the pin.',
-    locationFailed: "We couldn't get your location. Move the map to place the pin.",
-    locationDenied: 'Location access is off. Allow it, or move the map to place the pin.',
     openSettings: 'Settings',
+    locationFailed: '{{reason}}. Move the map to place the pin.',
+    chooseDistrict: 'Choose district',
     choose: 'Choose',
     resolving: 'Finding…',
   },
@@ -87,6 +96,8 @@ export const listingForm = {
   review: {
     preview: 'How it looks in the feed',
     editStep: 'Edit {{label}}',
+    uploadHint: 'You can publish now. Keep Laqta open until the upload ends.',
+    hasVideo: 'Added',
     noVideo: 'None',
     contactMethod: 'Contact method',
     publish: 'Publish',

@@ -1,24 +1,25 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { FileAdapter, PickedMedia } from '@/adapters/files/FileAdapter';
-import { LISTING_LIMITS } from '@/constants/listingLimits';
+import { BYTES_PER_MEGABYTE, LISTING_LIMITS } from '@/constants/listingLimits';
 import { addUpload, type Upload } from '@/store/useUploadStore';
 
 import { downscalePhoto } from './downscalePhoto';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MAX_MEGABYTES = {
   photo: LISTING_LIMITS.maxPhotoMegabytes,
   video: LISTING_LIMITS.maxVideoMegabytes,
 };
 
-export type PickRefusal = 'photoTooLarge' | 'videoTooLarge' | 'videoTooLong' | 'fileUnreadable';
+export type UploadTarget = Pick<Upload, 'userId' | 'listingId' | 'kind'>;
+export type PickRefusal =
+  'tooManyPhotos' | 'photoTooLarge' | 'videoTooLarge' | 'videoTooLong' | 'fileUnreadable';
 
 /** Checks a picked file against the limits, keeps a copy of it and queues its upload. */
 export async function enqueueUpload(
   files: FileAdapter,
   picked: PickedMedia,
-  target: Pick<Upload, 'userId' | 'listingId' | 'kind'>,
+  target: UploadTarget,
 ): Promise<{ mediaId: string } | { refusal: PickRefusal }> {
   const { kind } = target;
   const durationS = picked.durationSeconds && Math.round(picked.durationSeconds);
@@ -36,6 +37,8 @@ export async function enqueueUpload(
     fileName: await files.persistFile(uri),
     sizeBytes,
     durationS,
+    width: picked.width,
+    height: picked.height,
     status: 'uploading',
     receivedBytes: 0,
     errorCode: null,

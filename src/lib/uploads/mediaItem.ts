@@ -4,7 +4,15 @@ import type { Media } from '@/types/api';
 /** A photo or video as its owner sees it, wherever its bytes are. */
 export interface MediaItem extends Pick<
   Upload,
-  'id' | 'kind' | 'sizeBytes' | 'receivedBytes' | 'durationS' | 'errorCode' | 'thumbUrl'
+  | 'id'
+  | 'kind'
+  | 'sizeBytes'
+  | 'receivedBytes'
+  | 'durationS'
+  | 'width'
+  | 'height'
+  | 'errorCode'
+  | 'thumbUrl'
 > {
   /** `waiting` is an upload that this device is not sending at the moment. */
   status: UploadStatus | 'waiting';

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+
+import { NotFoundState } from '@/components/ui/NotFoundState';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { useDrafts } from '@/hooks/useDrafts';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useListing } from '@/hooks/useListing';
+import { hasErrorStatus } from '@/lib/apiError';
+import type { FormStep } from '@/lib/listing-form/steps';
+import { buildEditBaseline } from '@/lib/listing-form/values';
+
+import { ListingForm } from './ListingForm';
+
+const SKELETON = (
+  <Skeleton repeatCount={2} className="gap-3 p-4">
+    <SkeletonBlock className="h-56 rounded-2xl" />
+  </Skeleton>
+);
+
+interface EditListingFormProps {
+  userId: string;
+  listingId: string;
+  initialStep: FormStep;
+}
+
+export function EditListingForm({ userId, listingId, initialStep }: EditListingFormProps) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const storedDraft = useDrafts().find((draft) => draft.listingId === listingId);
+  const query = useListing(listingId);
+  // An edit that starts from an outdated copy ends in a conflict, so only offline is one used.
+  const listing = query.isFetchedAfterMount || query.isPaused ? query.data : undefined;
+
+  const editBaseline = listing?.ownerId === userId && buildEditBaseline(listing, formatNumber);
+  const draft =
+    storedDraft ??
+    (editBaseline && {
+      userId,
+      listingId,
+      values: editBaseline.values,
+      step: initialStep,
+      editBaseline,
+    });
+
+  if (draft && !hasErrorStatus(query.error, 404)) {
+    const serverMedia = listing?.media ?? draft.editBaseline?.media;
+    return <ListingForm initialDraft={draft} serverMedia={serverMedia} />;
+  }
+  return (
+    <Screen variant="navy" title={t('listingForm.editTitle')}>
+      <QueryView query={{ ...query, data: listing }} skeleton={SKELETON}>
+        {() => <NotFoundState />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { useIsFocused } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import type { ListingFormController } from '@/hooks/useListingForm';
+import type { ListingSaver } from '@/hooks/useSaveListing';
+import { FORM_STEPS } from '@/lib/listing-form/steps';
+
+interface StepActionsProps {
+  controller: ListingFormController;
+  saver: ListingSaver;
+  isEditing: boolean;
+}
+
+export function StepActions({
+  controller: { step, goToStep },
+  saver,
+  isEditing,
+}: StepActionsProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
+  const previousStep = FORM_STEPS[FORM_STEPS.indexOf(step) - 1];
+  const nextStep = FORM_STEPS[FORM_STEPS.indexOf(step) + 1];
+
+  function goToPreviousStep(): void {
+    if (previousStep) void goToStep(previousStep);
+  }
+  useHardwareBack(goToPreviousStep, isFocused && previousStep !== undefined);
+
+  return (
+    <>
+      {previousStep && (
+        <Button
+          variant="outline"
+          label={t('listingForm.previousStep')}
+          className="min-w-28"
+          onPress={goToPreviousStep}
+        />
+      )}
+      {nextStep ? (
+        <Button label={t('common.next')} className="flex-1" onPress={() => goToStep(nextStep)} />
+      ) : (
+        <Button
+          variant="gold"
+          label={t(isEditing ? 'listingForm.review.saveChanges' : 'listingForm.review.publish')}
+          isLoading={saver.isSaving}
+          isDimmed={!isOnline}
+          className="flex-1"
+          onPress={() => saver.submitForm()}
+        />
+      )}
+    </>
+  );
+}

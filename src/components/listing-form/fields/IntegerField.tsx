@@ -1,0 +1,13 @@
+import { NumberField } from '@/components/ui/NumberField';
+import { useListingField } from '@/hooks/useListingField';
+
+interface IntegerFieldProps {
+  name: 'priceSar' | 'areaM2';
+  label: string;
+  unit: string;
+}
+
+export function IntegerField({ name, ...props }: IntegerFieldProps) {
+  const { onChange, ...field } = useListingField(name);
+  return <NumberField onChangeText={onChange} {...field} {...props} />;
+}

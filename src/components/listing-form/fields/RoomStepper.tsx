@@ -1,0 +1,71 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FieldError } from '@/components/ui/FieldError';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { LISTING_LIMITS } from '@/constants/listingLimits';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useListingField } from '@/hooks/useListingField';
+
+interface RoomStepperProps {
+  name: 'bedrooms' | 'bathrooms';
+  icon: LucideIcon;
+  isOptional?: boolean;
+}
+
+/** Below one, bedrooms become a studio and bathrooms become unanswered. */
+export function RoomStepper({ name, icon, isOptional }: RoomStepperProps) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { value, onChange, error } = useListingField(name);
+  const label = t(`listing.fields.${name}`);
+  const lowestValue = name === 'bedrooms' ? 0 : null;
+  const count = value ?? 0;
+  const isStudio = name === 'bedrooms' && value === 0;
+  const countText = value === null ? '–' : formatNumber(value);
+
+  return (
+    <View className="gap-1">
+      <View className="flex-row items-center">
+        <Icon icon={icon} color="muted" />
+        <View className="flex-1 px-2">
+          <Text variant="row">{label}</Text>
+          {(isStudio || isOptional) && (
+            <Text variant="caption" color="muted">
+              {isStudio ? t('listing.bedrooms', { count }) : t('common.optional')}
+            </Text>
+          )}
+        </View>
+        <IconButton
+          variant="tint"
+          icon={Minus}
+          label={t('listingForm.details.decrease', { label })}
+          disabled={value === lowestValue}
+          onPress={() => onChange(count > 1 ? count - 1 : lowestValue)}
+        />
+        <Text
+          aria-live="polite"
+          variant="section"
+          align="center"
+          color={value === null ? 'muted' : 'foreground'}
+          className="min-w-10"
+        >
+          {countText}
+        </Text>
+        <IconButton
+          variant="tint"
+          icon={Plus}
+          label={t('listingForm.details.increase', { label })}
+          disabled={count >= LISTING_LIMITS.maxRoomCount}
+          onPress={() => onChange(count + 1)}
+        />
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}
