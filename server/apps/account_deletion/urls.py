@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.account_deletion.views import DeletableMeView
+
+urlpatterns = [path("me", DeletableMeView.as_view())]
