@@ -1181,6 +1181,17 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
+    delete:
+      operationId: me_destroy
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ApiError'
   /me/device-token:
     put:
       operationId: me_device_token_update
