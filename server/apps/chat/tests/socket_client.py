@@ -1,6 +1,7 @@
 import json
 from uuid import uuid4
 
+from asgiref.testing import ApplicationCommunicator
 from channels.testing import WebsocketCommunicator
 
 from config.asgi import application
@@ -9,6 +10,10 @@ TIMEOUT_SECONDS = 20
 
 
 class SocketClient(WebsocketCommunicator):
+    # Channels' overrides disable close_old_connections, which would exhaust the connection pool.
+    send_input = ApplicationCommunicator.send_input
+    receive_output = ApplicationCommunicator.receive_output
+
     def __init__(self):
         super().__init__(application, "/ws")
 
