@@ -41,9 +41,9 @@ export function createFormatters(locale: Locale, digitSystem: DigitSystem): Form
     formatTimeAgo: (instant) => {
       const now = Date.now();
       const time = Math.min(Date.parse(instant), now - MINUTE_MS);
-      return localizeDigits(
-        formatDistanceStrict(time, now, { locale: dateLocale, addSuffix: true }),
-      );
+      const distance = formatDistanceStrict(time, now, { locale: dateLocale, addSuffix: true });
+      // date-fns writes the Arabic dual in the nominative; after the preposition it is genitive.
+      return localizeDigits(distance.replace(/ان$/, 'ين'));
     },
     formatDuration: (seconds) =>
       localizeDigits(

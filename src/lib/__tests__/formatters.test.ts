@@ -28,3 +28,9 @@ it('pads the seconds of a duration', () => {
 it('uses Arabic separators with Arabic-Indic digits', () => {
   expect(createFormatters('ar', 'arabic').formatNumber(1250.5)).toBe('١٬٢٥٠٫٥');
 });
+
+it('writes an Arabic dual in the genitive', () => {
+  const instant = new Date(Date.now() - 120_000).toISOString();
+
+  expect(arabic.formatTimeAgo(instant)).toBe('منذ دقيقتين');
+});
