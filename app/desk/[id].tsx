@@ -30,9 +30,9 @@ export default function DeskRequestScreen() {
               <RequestOverviewCard inspection={inspection} />
               <AppointmentCard inspection={inspection} />
               <NextStepCard inspection={inspection} />
+              {isScheduled(inspection) && <ScheduleActions inspection={inspection} />}
               <RequestDetailsCard inspection={inspection} />
               <InspectionTimeline inspection={inspection} />
-              {isScheduled(inspection) && <ScheduleActions inspection={inspection} />}
               {inspection.isOpen && <CancelRequestRow inspectionId={inspection.id} />}
             </ScrollBody>
           )}

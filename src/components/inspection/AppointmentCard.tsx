@@ -8,7 +8,15 @@ import { UserText } from '@/components/ui/UserText';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useInspectionFormatters } from '@/hooks/useInspectionFormatters';
 import { useSignedInUser } from '@/hooks/useSignedInUser';
+import { isScheduled } from '@/lib/inspectionSchedule';
 import type { InspectionRequest } from '@/types/api';
+
+function getAppointmentState(
+  inspection: InspectionRequest,
+): 'proposed' | 'confirmed' | 'completed' {
+  if (inspection.isDateProposed) return 'proposed';
+  return isScheduled(inspection) ? 'confirmed' : 'completed';
+}
 
 /** The confirmed or proposed date, and the engineer. Renders nothing without an appointment. */
 export function AppointmentCard({ inspection }: { inspection: InspectionRequest }) {
@@ -25,11 +33,7 @@ export function AppointmentCard({ inspection }: { inspection: InspectionRequest 
         <DateTile instant={confirmedAt} />
         <View className="flex-1">
           <Text variant="chip" color="gold">
-            {t(
-              isDateProposed
-                ? 'inspection.appointment.proposed'
-                : 'inspection.appointment.confirmed',
-            )}
+            {t(`inspection.appointment.${getAppointmentState(inspection)}`)}
           </Text>
           <Text variant="row" weight="bold" color="on-navy">
             {formatAppointment(confirmedAt)}

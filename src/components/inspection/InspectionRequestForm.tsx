@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ListingSummaryRow } from '@/components/listing/ListingSummaryRow';
 import { Card } from '@/components/ui/Card';
+import { DiscardChangesGuard } from '@/components/ui/DiscardChangesGuard';
 import { OnlineButton } from '@/components/ui/OnlineButton';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useInspectionRequestForm } from '@/hooks/useInspectionRequestForm';
 import type { Listing } from '@/types/api';
 
-import { DiscardRequestSheet } from './DiscardRequestSheet';
 import { RequestContactCard } from './RequestContactCard';
 import { RequestScheduleCard } from './RequestScheduleCard';
 
@@ -33,7 +33,7 @@ export function InspectionRequestForm({ listing }: { listing: Listing }) {
       </Card>
       <RequestScheduleCard control={control} />
       <RequestContactCard control={control} />
-      <DiscardRequestSheet hasTypedText={hasTypedText} />
+      <DiscardChangesGuard hasChanges={hasTypedText} />
     </ScrollBody>
   );
 }

@@ -41,14 +41,10 @@ export const inspection: ArabicTexts<typeof english> = {
     notesLength: '{{length, number}} من {{maxLength, number}}',
     submit: 'إرسال الطلب',
     submitted: 'تم إرسال طلبك',
-    discardTitle: 'تجاهل هذا الطلب؟',
-    discardMessage: 'لم يُرسل الطلب بعد، وستفقد ما كتبته.',
-    discard: 'تجاهل',
-    keepEditing: 'متابعة التعبئة',
     unavailableTitle: 'لا يمكن طلب فحص لهذا العقار',
   },
   list: {
-    title: 'فحوصاتي',
+    title: 'طلباتي للفحص',
     emptyTitle: 'لا توجد طلبات فحص بعد',
     emptyHint: 'افتح أي عقار معروض للبيع واطلب فحصه قبل الشراء.',
     browse: 'تصفّح العقارات',
@@ -56,6 +52,7 @@ export const inspection: ArabicTexts<typeof english> = {
   appointment: {
     confirmed: 'الموعد المؤكد',
     proposed: 'موعد مقترح',
+    completed: 'موعد الفحص',
     proposedHint:
       'طلبت يوم {{day}}. إن ناسبك الموعد الجديد فلا يلزمك أي إجراء، وإلا فيمكنك إلغاء الطلب.',
     engineer: 'المهندس',

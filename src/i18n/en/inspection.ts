@@ -39,10 +39,6 @@ export const inspection = {
     notesLength: '{{length, number}} of {{maxLength, number}}',
     submit: 'Submit request',
     submitted: 'Your request was sent',
-    discardTitle: 'Discard this request?',
-    discardMessage: "It hasn't been sent, and what you typed will be lost.",
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
     unavailableTitle: "This property can't be inspected",
   },
   list: {
@@ -54,6 +50,7 @@ export const inspection = {
   appointment: {
     confirmed: 'Confirmed date',
     proposed: 'Proposed date',
+    completed: 'Inspection date',
     proposedHint:
       "You asked for {{day}}. If the new date suits you, there's nothing to do. If not, you can cancel the request.",
     engineer: 'Engineer',

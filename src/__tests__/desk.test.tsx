@@ -1,0 +1,163 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { buildPage, buildUser } from '@/testing/builders';
+import { buildErrorResponse, mockRoute } from '@/testing/fakeApi';
+import { buildInspection, CURRENT_TIME } from '@/testing/inspectionBuilders';
+import { mockInspectionWrite } from '@/testing/inspectionRoutes';
+import { renderApp } from '@/testing/renderApp';
+
+const coordinator = buildUser({ role: 'coordinator' });
+const pdf = { name: 'report.pdf', sizeBytes: 2_400_000, formPart: new Blob(['%PDF-']) };
+
+async function renderDeskRequest(status) {
+  const inspection = buildInspection(status);
+  mockRoute(`GET /inspections/${inspection.id}`, inspection);
+  const { adapters } = await renderApp(`/desk/${inspection.id}`, { user: coordinator });
+  await screen.findByRole('heading', { name: 'Progress' });
+  return { inspection, pickPdf: adapters.files.pickPdf };
+}
+
+function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+function pickValue(fieldName, value) {
+  pressButton(fieldName);
+  fireEvent.changeText(screen.getByLabelText('Picker value'), value);
+}
+
+beforeEach(() => jest.useFakeTimers({ now: CURRENT_TIME }));
+
+it('filters the queue by status', async () => {
+  mockRoute('GET /inspections/counts', { submitted: 0, confirmed: 0, assigned: 1, inspected: 0 });
+  mockRoute('GET /inspections', ({ params }) =>
+    buildPage(
+      params.scope === 'all' && params.status === 'assigned' ? [buildInspection('assigned')] : [],
+    ),
+  );
+  await renderApp('/desk', { user: coordinator });
+  await screen.findByText('No requests here');
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Assigned (1)' }));
+
+  expect(await screen.findByText('Monday 11 January, 9:30 AM')).toBeOnTheScreen();
+});
+
+it('calls the contact phone', async () => {
+  await renderDeskRequest('submitted');
+
+  pressButton('Call requester');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+966501234567');
+});
+
+describe('appointment', () => {
+  it('confirms the preferred date at the chosen Riyadh time', async () => {
+    const { inspection } = await renderDeskRequest('submitted');
+    const updateRequest = mockInspectionWrite(inspection, 'PATCH', '', 'confirmed');
+
+    pickValue(/^Time/, '10:30');
+    pressButton('Confirm appointment');
+
+    await screen.findByLabelText('Confirmed: Current step');
+    expect(updateRequest.mock.lastCall[0].body).toEqual({
+      status: 'confirmed',
+      confirmedAt: '2027-01-11T07:30:00.000Z',
+    });
+  });
+
+  it('refuses a time in the past', async () => {
+    await renderDeskRequest('submitted');
+
+    pickValue(/^Date/, '2027-01-10');
+    pickValue(/^Time/, '00:30');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Choose a time that is still ahead.');
+    expect(screen.getByRole('button', { name: 'Propose this date' })).toBeDisabled();
+  });
+
+  it('reschedules without a change of status', async () => {
+    const { inspection } = await renderDeskRequest('assigned');
+    const updateRequest = mockInspectionWrite(inspection, 'PATCH', '', 'assigned');
+
+    pressButton('Reschedule');
+    pickValue(/^Date/, '2027-01-14');
+    pressButton('Confirm appointment');
+
+    await screen.findByText('Saved. The requester was notified.');
+    expect(updateRequest.mock.lastCall[0].body).toEqual({
+      confirmedAt: '2027-01-14T06:30:00.000Z',
+    });
+  });
+});
+
+it("requires the engineer's name", async () => {
+  await renderDeskRequest('confirmed');
+
+  fireEvent.changeText(screen.getByLabelText('Engineer name'), '  ');
+  pressButton('Assign engineer');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent("Enter the engineer's name.");
+});
+
+describe('report', () => {
+  it('shows progress during the upload', async () => {
+    const { inspection, pickPdf } = await renderDeskRequest('inspected');
+    mockRoute(`PUT /inspections/${inspection.id}/report`, () => new Promise(() => {}));
+    pickPdf.mockResolvedValue(pdf);
+
+    pressButton('Choose PDF');
+
+    expect(await screen.findByRole('progressbar', { name: 'Uploading report' })).toBeOnTheScreen();
+  });
+
+  it('refuses an oversized file before uploading it', async () => {
+    const { inspection, pickPdf } = await renderDeskRequest('inspected');
+    const uploadRequest = mockRoute(`PUT /inspections/${inspection.id}/report`);
+    pickPdf.mockResolvedValue({ ...pdf, sizeBytes: 20_000_001 });
+
+    pressButton('Choose PDF');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/too large/);
+    expect(uploadRequest).not.toHaveBeenCalled();
+  });
+
+  it("shows the server's reason for rejecting a file", async () => {
+    const { inspection, pickPdf } = await renderDeskRequest('inspected');
+    mockRoute(
+      `PUT /inspections/${inspection.id}/report`,
+      buildErrorResponse(422, 'report_not_pdf'),
+    );
+    pickPdf.mockResolvedValue(pdf);
+
+    pressButton('Choose PDF');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent("That file isn't a PDF.");
+  });
+});
+
+describe('cancellation', () => {
+  it('requires a reason', async () => {
+    await renderDeskRequest('assigned');
+
+    pressButton('Cancel request');
+    pressButton('Yes, cancel it');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Tell the requester why.');
+  });
+
+  it('sends a reason that was typed before the sheet was dismissed', async () => {
+    const { inspection } = await renderDeskRequest('assigned');
+    const cancelRequest = mockInspectionWrite(inspection, 'POST', '/cancel', 'cancelled');
+    pressButton('Cancel request');
+    fireEvent.changeText(screen.getByLabelText('Reason'), 'No access');
+    pressButton('Keep request');
+
+    pressButton('Cancel request');
+    pressButton('Yes, cancel it');
+
+    await screen.findByLabelText('Cancelled: Ended');
+    expect(cancelRequest.mock.lastCall[0].body).toEqual({ cancellationReason: 'No access' });
+  });
+});

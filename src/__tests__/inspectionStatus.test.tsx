@@ -1,0 +1,114 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { buildPage, buildUser } from '@/testing/builders';
+import { buildErrorResponse, mockRoute } from '@/testing/fakeApi';
+import { buildInspection } from '@/testing/inspectionBuilders';
+import { mockInspectionWrite } from '@/testing/inspectionRoutes';
+import { renderApp } from '@/testing/renderApp';
+
+async function renderStatusPage(inspection) {
+  mockRoute(`GET /inspections/${inspection.id}`, inspection);
+  await renderApp(`/inspections/${inspection.id}`, { user: inspection.requester });
+  await screen.findByRole('heading', { name: 'Progress' });
+}
+
+describe('status page', () => {
+  it('shows the time of each step that was reached', async () => {
+    await renderStatusPage(buildInspection('confirmed'));
+
+    expect(screen.getAllByText('9 January 2027, 2:05 PM')).toHaveLength(2);
+  });
+
+  it('shows the appointment and the engineer', async () => {
+    await renderStatusPage(buildInspection('assigned'));
+
+    expect(screen.getByText('Monday 11 January, 9:30 AM')).toBeOnTheScreen();
+    expect(screen.getByText('Khalid Al Harbi')).toBeOnTheScreen();
+  });
+
+  it('explains a proposed date', async () => {
+    await renderStatusPage(
+      buildInspection('confirmed', { preferredDate: '2027-01-12', isDateProposed: true }),
+    );
+
+    expect(screen.getByText('Proposed date')).toBeOnTheScreen();
+    expect(screen.getByText(/^You asked for Tuesday 12 January/)).toBeOnTheScreen();
+  });
+
+  it('cancels after a confirmation', async () => {
+    const inspection = buildInspection('confirmed');
+    mockInspectionWrite(inspection, 'POST', '/cancel', 'cancelled');
+    await renderStatusPage(inspection);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Cancel request' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Yes, cancel it' }));
+
+    expect(await screen.findByText('You cancelled this request.')).toBeOnTheScreen();
+  });
+
+  it.each(['assigned', 'inspected', 'report_ready', 'cancelled'])(
+    'offers no cancellation in status %s',
+    async (status) => {
+      await renderStatusPage(buildInspection(status));
+
+      expect(screen.queryByRole('button', { name: 'Cancel request' })).toBeNull();
+    },
+  );
+
+  it('shows the assignment that made a cancellation fail', async () => {
+    const inspection = buildInspection('confirmed');
+    await renderStatusPage(inspection);
+    mockRoute(`GET /inspections/${inspection.id}`, buildInspection('assigned'));
+    mockRoute(
+      `POST /inspections/${inspection.id}/cancel`,
+      buildErrorResponse(409, 'inspection_status_conflict'),
+    );
+
+    fireEvent.press(screen.getByRole('button', { name: 'Cancel request' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Yes, cancel it' }));
+
+    expect(await screen.findByLabelText('Engineer assigned: Current step')).toBeOnTheScreen();
+  });
+
+  it('opens the report through a newly signed link', async () => {
+    const inspection = buildInspection('report_ready');
+    const reportUrl = 'https://api.laqta.test/report.pdf?token=second';
+    await renderStatusPage(inspection);
+    mockRoute(`GET /inspections/${inspection.id}`, { ...inspection, reportUrl });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Open report' }));
+
+    await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith(reportUrl));
+  });
+});
+
+describe('My inspections', () => {
+  it('opens a request from its card', async () => {
+    const inspection = buildInspection('inspected');
+    mockRoute('GET /inspections', buildPage([inspection]));
+    mockRoute(`GET /inspections/${inspection.id}`, inspection);
+    await renderApp('/inspections', { user: inspection.requester });
+
+    fireEvent.press(await screen.findByRole('link', { name: 'Villa for sale in Al Narjis' }));
+
+    expect(await screen.findByLabelText('Inspected: Current step')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['No inspections yet', buildPage([])],
+    ["We couldn't load this", buildErrorResponse(500, 'server_error')],
+  ])('shows the state "%s"', async (expectedTitle, response) => {
+    mockRoute('GET /inspections', response);
+
+    await renderApp('/inspections', { user: buildUser() });
+
+    expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+  });
+
+  it('asks a guest to sign in', async () => {
+    await renderApp('/inspections');
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+});
