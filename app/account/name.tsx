@@ -4,12 +4,14 @@ import { GuestAccountScreen } from '@/components/account/GuestAccountScreen';
 import { NameForm } from '@/components/account/NameForm';
 import { useUpdateUser } from '@/hooks/useAccountMutations';
 import { useSignedInUser } from '@/hooks/useSignedInUser';
+import { useSuccessEffect } from '@/hooks/useSuccessEffect';
 import { navigateBack } from '@/lib/navigation';
 
 export default function NameScreen() {
   const { t } = useTranslation();
   const user = useSignedInUser();
-  const { mutate, isPending, isSuccess } = useUpdateUser();
+  const userUpdate = useUpdateUser();
+  useSuccessEffect(userUpdate, navigateBack);
 
   if (!user) return <GuestAccountScreen title={t('account.name.label')} />;
 
@@ -18,8 +20,8 @@ export default function NameScreen() {
       title={t('account.name.editTitle')}
       submitLabel={t('common.save')}
       initialName={user.displayName}
-      isSaving={isPending || isSuccess}
-      onSubmit={(displayName) => mutate({ displayName }, { onSuccess: navigateBack })}
+      isSaving={userUpdate.isPending || userUpdate.isSuccess}
+      onSubmit={(displayName) => userUpdate.mutate({ displayName })}
     />
   );
 }

@@ -8,6 +8,9 @@ import { IdentifierCard } from '@/components/account/IdentifierCard';
 import { useChangePhone } from '@/hooks/useAccountMutations';
 import { useIdentifierForm } from '@/hooks/useIdentifierForm';
 import { useSignedInUser } from '@/hooks/useSignedInUser';
+import { useSuccessEffect } from '@/hooks/useSuccessEffect';
+import { navigateBack } from '@/lib/navigation';
+import { showToast } from '@/store/useToastStore';
 import { formatPhone } from '@/lib/phone';
 
 export default function PhoneScreen() {
@@ -15,6 +18,10 @@ export default function PhoneScreen() {
   const user = useSignedInUser();
   const form = useIdentifierForm();
   const phoneChange = useChangePhone();
+  useSuccessEffect(phoneChange, () => {
+ showToast({ message: t('account.phone.saved'), tone: 'success' });
+ navigateBack();
+ });
 
   if (!user) return <GuestAccountScreen title={t('account.phone.label')} />;
   if (form.recipient) {

@@ -1,11 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { i18n } from '@/i18n';
 import { isClientError } from '@/lib/apiError';
-import { navigateBack } from '@/lib/navigation';
 import { changePhone, updateCurrentUser } from '@/services/users';
 import { replaceStoredUser } from '@/store/useAuthStore';
-import { showToast } from '@/store/useToastStore';
 import type { User, UserUpdate } from '@/types/api';
 
 import type { CodeVerification } from './useSignIn';
@@ -27,10 +24,6 @@ export function useChangePhone(): CodeVerification<User> {
   return useMutation({
     mutationFn: ({ identifier, code }) => changePhone({ phone: identifier, code }),
     meta: { isErrorHandled: isClientError },
-    onSuccess: (user) => {
-      replaceStoredUser(user);
-      showToast({ message: i18n.t('account.phone.saved'), tone: 'success' });
-      navigateBack();
-    },
+    onSuccess: replaceStoredUser,
   });
 }

@@ -9,6 +9,8 @@ import { useAuthStore } from '@/store/useAuthStore';
 import { pickSettings, useSettingsStore } from '@/store/useSettingsStore';
 import type { Session } from '@/types/api';
 
+import { useSuccessEffect } from './useSuccessEffect';
+
 export type CodeVerification<Result = unknown> = UseMutationResult<
   Result,
   Error,
@@ -31,20 +33,22 @@ export function useSignIn(): CodeVerification<Session> {
   const locale = useSettingsStore((settings) => settings.locale);
   useEffect(() => discardPendingAction, []);
 
-  return useMutation({
+  const verification: CodeVerification<Session> = useMutation({
     mutationFn: (request) => verifyCode({ ...request, locale }),
     meta: { isErrorHandled: isClientError },
-    onSuccess: (session) => {
-      if (session.user.displayName) finishSignIn(session);
-    },
   });
+  useSuccessEffect(verification, (session) => {
+    if (session.user.displayName) finishSignIn(session);
+  });
+  return verification;
 }
 
 /** Saves a new user's name with this device's settings, then starts their session. */
 export function useRegistration(token: string): UseMutationResult<Session, Error, string> {
-  return useMutation({
-    mutationFn: (displayName) =>
+  const registration = useMutation({
+    mutationFn: (displayName: string) =>
       completeRegistration(token, { displayName, ...pickSettings(useSettingsStore.getState()) }),
-    onSuccess: finishSignIn,
   });
+  useSuccessEffect(registration, finishSignIn);
+  return registration;
 }

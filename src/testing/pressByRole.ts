@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 export async function pressByRole(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const element = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(element));
 }

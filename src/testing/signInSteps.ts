@@ -1,12 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { mockRoute } from './fakeApi';
+import { pressByRole } from './pressByRole';
 
 export const ISSUED_TOKEN = 'issued-token';
 
 export async function submitPhone(phone = '0501234567') {
   fireEvent.changeText(await screen.findByPlaceholderText('05X XXX XXXX'), phone);
-  fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  await pressByRole('button', 'Send code');
 }
 
 export async function enterCode(code = '048217') {
