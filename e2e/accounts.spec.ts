@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 
-import { callApi, createListing, createUser, expect, fetchListing, readOneTimeCode, test } from './support';
+import { callApi, createListing, createUser, expect, fetchListing, test } from './support';
 
 const DARK_CARD_COLOR = 'rgb(17, 34, 52)';
 
@@ -36,10 +36,15 @@ test('acceptance 12: Arabic and dark apply without a restart', async ({ openApp 
   await page.getByRole('button', { name: 'المظهر' }).click();
   await page.getByRole('radio', { name: 'داكن' }).click();
 
-  await expect(page.getByRole('button', { name: 'المظهر' })).toHaveCSS('background-color', DARK_CARD_COLOR);
+  await expect(page.getByRole('button', { name: 'المظهر' })).toHaveCSS(
+    'background-color',
+    DARK_CARD_COLOR,
+  );
   expect(await getLeftEdge(page.getByRole('tab', { name: 'حسابي' }))).toBeLessThan(50);
   expect(await page.evaluate(() => performance.timeOrigin)).toBe(launchTime);
-  await expect.poll(() => callApi('GET', '/me', { user })).toMatchObject({ locale: 'ar', theme: 'dark' });
+  await expect
+    .poll(() => callApi('GET', '/me', { user }))
+    .toMatchObject({ locale: 'ar', theme: 'dark' });
 });
 
 test('a guest on a linked listing registers and finds it favourited', async ({ openApp }) => {
@@ -50,7 +55,8 @@ test('a guest on a linked listing registers and finds it favourited', async ({ o
   await page.getByRole('button', { name: 'Add to favourites' }).click();
   await page.getByRole('textbox', { name: 'Mobile number' }).fill('٠٥٠١٢٣٤٥٦٧');
   await page.getByRole('button', { name: 'Send code' }).click();
-  await page.getByLabel('Verification code').fill(await readOneTimeCode('+966501234567'));
+  const message = await page.getByTestId('system-banner').innerText();
+  await page.getByLabel('Verification code').fill(message);
   await page.getByRole('textbox', { name: 'Name' }).fill('Sara');
   await page.getByRole('button', { name: 'Continue' }).click();
 

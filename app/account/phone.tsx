@@ -10,8 +10,8 @@ import { useIdentifierForm } from '@/hooks/useIdentifierForm';
 import { useSignedInUser } from '@/hooks/useSignedInUser';
 import { useSuccessEffect } from '@/hooks/useSuccessEffect';
 import { navigateBack } from '@/lib/navigation';
-import { showToast } from '@/store/useToastStore';
 import { formatPhone } from '@/lib/phone';
+import { showToast } from '@/store/useToastStore';
 
 export default function PhoneScreen() {
   const { t } = useTranslation();
@@ -19,9 +19,9 @@ export default function PhoneScreen() {
   const form = useIdentifierForm();
   const phoneChange = useChangePhone();
   useSuccessEffect(phoneChange, () => {
- showToast({ message: t('account.phone.saved'), tone: 'success' });
- navigateBack();
- });
+    showToast({ message: t('account.phone.saved'), tone: 'success' });
+    navigateBack();
+  });
 
   if (!user) return <GuestAccountScreen title={t('account.phone.label')} />;
   if (form.recipient) {

@@ -1,14 +1,14 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
-import { buildListing, buildPage, buildUser } from '@/testing/builders';
-import { mockRoute, NETWORK_FAILURE } from '@/testing/fakeApi';
-import { renderInApp } from '@/testing/renderApp';
-import { signInAs } from '@/testing/signInSteps';
-import { pressByRole } from '@/testing/pressByRole';
 
 import { ListingList } from '@/components/listing/ListingList';
 import { useListingFeed } from '@/hooks/useListingFeed';
 import { findCachedListing } from '@/lib/listingCache';
+import { buildListing, buildPage, buildUser } from '@/testing/builders';
+import { mockRoute, NETWORK_FAILURE } from '@/testing/fakeApi';
+import { pressByRole } from '@/testing/pressByRole';
+import { renderInApp } from '@/testing/renderApp';
+import { signInAs } from '@/testing/signInSteps';
 
 const ADD_LABEL = 'Add to favourites';
 const REMOVE_LABEL = 'Remove from favourites';

@@ -1,11 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+
 import { buildListing, buildPage, buildUser } from '@/testing/builders';
 import { mockRoute } from '@/testing/fakeApi';
-import { renderApp } from '@/testing/renderApp';
 import { pressByRole } from '@/testing/pressByRole';
+import { renderApp } from '@/testing/renderApp';
 
 async function renderFavourites(...overridesList) {
-  const listings = overridesList.map((overrides) => buildListing({ isFavourite: true, ...overrides }));
+  const listings = overridesList.map((overrides) =>
+    buildListing({ isFavourite: true, ...overrides }),
+  );
   mockRoute('GET /favourites', buildPage(listings));
   for (const listing of listings) {
     mockRoute(`GET /listings/${listing.id}`, listing);
@@ -52,7 +55,10 @@ it('selects at most three listings', async () => {
 });
 
 it('compares the price per m² of the selected listings', async () => {
-  await renderFavourites({ priceSar: 1_000_000, areaM2: 100 }, { priceSar: 2_000_000, areaM2: 400 });
+  await renderFavourites(
+    { priceSar: 1_000_000, areaM2: 100 },
+    { priceSar: 2_000_000, areaM2: 400 },
+  );
   await selectAllForComparison();
 
   await pressByRole('button', 'Compare (2)');

@@ -1,12 +1,12 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildUser } from '@/testing/builders';
-import { buildErrorResponse, mockRoute } from '@/testing/fakeApi';
-import { renderApp, TEST_TOKEN } from '@/testing/renderApp';
-import { enterCode, signInAs, submitPhone } from '@/testing/signInSteps';
-import { pressByRole } from '@/testing/pressByRole';
 
 import { queryClient } from '@/lib/queryClient';
+import { buildUser } from '@/testing/builders';
+import { buildErrorResponse, mockRoute } from '@/testing/fakeApi';
+import { pressByRole } from '@/testing/pressByRole';
+import { renderApp, TEST_TOKEN } from '@/testing/renderApp';
+import { enterCode, signInAs, submitPhone } from '@/testing/signInSteps';
 
 const user = buildUser();
 let updateUser;

@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+
 import { buildPage, buildUser } from '@/testing/builders';
 import { buildErrorResponse, mockRoute, NETWORK_FAILURE } from '@/testing/fakeApi';
+import { pressByRole } from '@/testing/pressByRole';
 import { renderApp } from '@/testing/renderApp';
 import { enterCode, ISSUED_TOKEN, signInAs, submitPhone } from '@/testing/signInSteps';
-import { pressByRole } from '@/testing/pressByRole';
 
 let requestCode;
 
@@ -18,7 +19,10 @@ describe('identifier', () => {
     await submitPhone('٠٥٠١٢٣٤٥٦٧');
 
     await screen.findByText(/\+966 50 123 4567/);
-    expect(requestCode.mock.lastCall[0].body).toEqual({ identifier: '+966501234567', locale: 'en' });
+    expect(requestCode.mock.lastCall[0].body).toEqual({
+      identifier: '+966501234567',
+      locale: 'en',
+    });
   });
 
   it('requests a code for the lower-case email', async () => {
@@ -40,7 +44,10 @@ describe('identifier', () => {
   it.each([
     [/Use email instead/, buildErrorResponse(422, 'sms_unavailable')],
     [/in 12 minutes/, buildErrorResponse(429, 'throttled', { headers: { 'retry-after': '700' } })],
-    [/valid mobile number/, buildErrorResponse(422, 'validation_error', { fields: { identifier: ['not_mobile'] } })],
+    [
+      /valid mobile number/,
+      buildErrorResponse(422, 'validation_error', { fields: { identifier: ['not_mobile'] } }),
+    ],
   ])('shows %s for a refused request', async (expectedMessage, response) => {
     requestCode.mockReturnValue(response);
 

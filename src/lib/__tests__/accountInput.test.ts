@@ -1,10 +1,17 @@
 import { extractCode, identifierSchema } from '../accountInput';
 
 function parseIdentifier(method, text) {
-  return identifierSchema.safeParse({ phone: '', email: '', method, [method]: text }).data?.identifier;
+  return identifierSchema.safeParse({ phone: '', email: '', method, [method]: text }).data
+    ?.identifier;
 }
 
-it.each(['0501234567', '٠٥٠١٢٣٤٥٦٧', '+966 50 123 4567', '00966501234567', '\u202D+966 50 123 4567\u202C'])('reads the phone %j', (text) => {
+it.each([
+  '0501234567',
+  '٠٥٠١٢٣٤٥٦٧',
+  '+966 50 123 4567',
+  '00966501234567',
+  '\u202D+966 50 123 4567\u202C',
+])('reads the phone %j', (text) => {
   expect(parseIdentifier('phone', text)).toBe('+966501234567');
 });
 

@@ -21,7 +21,11 @@ it('never ranks rent against a sale price', () => {
 });
 
 it('marks both listings of a tie for lowest', () => {
-  expect(rankListings({ areaM2: 400 }, { areaM2: 400 }, { areaM2: 300 })).toEqual([true, true, false]);
+  expect(rankListings({ areaM2: 400 }, { areaM2: 400 }, { areaM2: 300 })).toEqual([
+    true,
+    true,
+    false,
+  ]);
 });
 
 it('marks none when all prices are equal', () => {
