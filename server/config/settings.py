@@ -114,8 +114,9 @@ DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {}).update(
     # ASGI runs each request in its own thread, so only a pool bounds the connection count.
     pool={"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=20)},
-    # JIT compilation takes longer than any of this API's queries.
-    options="-c jit=off",
+    # JIT compilation takes longer than any of this API's queries. The default
+    # random_page_cost models a spinning disk, and prefers a table scan to a covering index.
+    options="-c jit=off -c random_page_cost=1.1",
 )
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 GDAL_LIBRARY_PATH: str | None = env.str("GDAL_LIBRARY_PATH", default=None)
@@ -265,7 +266,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_THROTTLE_CLASSES": ["apps.core.throttling.ScopedThrottle"],
     "DEFAULT_PARSER_CLASSES": ["apps.core.parsers.CamelCaseJSONParser"],
-    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["apps.core.renderers.CamelCaseJSONRenderer"],
     "DEFAULT_FILTER_BACKENDS": ["django_filters.rest_framework.DjangoFilterBackend"],
     "DEFAULT_PAGINATION_CLASS": "apps.core.pagination.KeysetPagination",
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",

@@ -2,9 +2,10 @@ from rest_framework import serializers
 
 from apps.accounts.fields import CodeField, DisplayNameField, IdentifierField, MobilePhoneField
 from apps.accounts.models import MAX_DISPLAY_NAME_LENGTH, MAX_IDENTIFIER_LENGTH, Locale, User
+from apps.core.serializers import ReadOnlyModelSerializer
 
 
-class PublicUserSerializer(serializers.ModelSerializer[User]):
+class PublicUserSerializer(ReadOnlyModelSerializer[User]):
     """What any user may see of another. A deleted user has an empty name."""
 
     class Meta:

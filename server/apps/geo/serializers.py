@@ -2,6 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from apps.core.serializers import ReadOnlyModelSerializer
 from apps.geo.models import City, District
 
 
@@ -10,7 +11,7 @@ class CoordinatesSerializer(serializers.Serializer[Any]):
     lng = serializers.FloatField(min_value=-180, max_value=180)
 
 
-class CitySummarySerializer(serializers.ModelSerializer[City]):
+class CitySummarySerializer(ReadOnlyModelSerializer[City]):
     class Meta:
         model = City
         fields = read_only_fields = ["id", "name_ar", "name_en"]
@@ -22,7 +23,7 @@ class CitySerializer(serializers.ModelSerializer[City]):
         fields = read_only_fields = ["id", "name_ar", "name_en", "enabled", "lat", "lng", "bbox"]
 
 
-class DistrictSummarySerializer(serializers.ModelSerializer[District]):
+class DistrictSummarySerializer(ReadOnlyModelSerializer[District]):
     class Meta:
         model = District
         fields = read_only_fields = ["id", "name_ar", "name_en"]

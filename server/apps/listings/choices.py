@@ -27,4 +27,4 @@ class ListingStatus(models.TextChoices):
     REMOVED = "removed"
 
 
-TYPES_WITHOUT_BEDROOMS = (ListingType.LAND, ListingType.SHOP)
+TYPES_WITHOUT_BEDROOMS = frozenset({ListingType.LAND, ListingType.SHOP})

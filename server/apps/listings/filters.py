@@ -2,6 +2,7 @@ from typing import Any
 
 from django import forms
 from django.db.models import Q
+from django.http import QueryDict
 from django_filters import rest_framework as filters
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema_field
@@ -77,6 +78,16 @@ class ListingFilterSet(filters.FilterSet):  # type: ignore[misc]
     class Meta:
         form = ListingFilterForm
 
+    def __init__(self, data: QueryDict, *args: Any, **kwargs: Any) -> None:
+        # A FilterSet copies and validates each of its filters on every request, so it is given
+        # only those that the request needs.
+        self.base_filters = {
+            name: declared_filter
+            for name, declared_filter in self.declared_filters.items()
+            if name in data or declared_filter.extra["required"]
+        }
+        super().__init__(data, *args, **kwargs)
+
     def filter_any_of(self, listings: ListingQuerySet, name: str, values: Any) -> ListingQuerySet:
         return listings.filter(**{f"{name}__in": list(values)}) if values else listings
 
@@ -84,7 +95,7 @@ class ListingFilterSet(filters.FilterSet):  # type: ignore[misc]
         """Match the bedroom count. Land and shops pass only if the type filter names them."""
         is_open_ended = count >= OPEN_ENDED_BEDROOM_COUNT
         has_bedrooms = Q(bedrooms__gte=count) if is_open_ended else Q(bedrooms=count)
-        exempt_types = set(self.form.cleaned_data["type"]).intersection(TYPES_WITHOUT_BEDROOMS)
+        exempt_types = TYPES_WITHOUT_BEDROOMS.intersection(self.form.cleaned_data.get("type", []))
         return listings.filter(has_bedrooms | Q(type__in=exempt_types))
 
 

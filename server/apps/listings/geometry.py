@@ -18,6 +18,18 @@ class BoundingBox(NamedTuple):
     east: float
     north: float
 
+    @property
+    def width(self) -> float:
+        return self.east - self.west
+
+    @property
+    def height(self) -> float:
+        return self.north - self.south
+
+    @property
+    def centre(self) -> Position:
+        return Position(lat=(self.south + self.north) / 2, lng=(self.west + self.east) / 2)
+
     def build_condition(self) -> Q:
         """Match the listings inside the box, edges included."""
         return Q(lat__range=(self.south, self.north), lng__range=(self.west, self.east))

@@ -8,6 +8,8 @@ from apps.accounts.models import User
 from apps.core.models import UUIDModel
 from apps.geo.models import City, District
 from apps.listings.choices import ListingPurpose, ListingStatus, ListingType, RentPeriod
+from apps.listings.grid import build_position_expression
+from apps.listings.indexes import SEARCH_INDEXES
 from apps.listings.limits import MAX_AD_LICENSE_NUMBER_LENGTH, MAX_DESCRIPTION_LENGTH
 from apps.listings.querysets import ListingQuerySet
 from apps.media.models import Media, MediaKind, MediaState
@@ -24,27 +26,6 @@ __all__ = [
 ]
 
 MONTHS_PER_YEAR = 12
-FILTER_COLUMNS = [
-    "id",
-    "comparable_price_sar",
-    "owner",
-    "area_m2",
-    "bedrooms",
-    "type",
-    "purpose",
-    "city",
-    "district",
-]
-
-
-def build_search_index(name: str, *key_columns: str) -> models.Index:
-    """Index active listings with every filter column, so that a search reads no table row."""
-    return models.Index(
-        name=name,
-        fields=key_columns,
-        include=[column for column in FILTER_COLUMNS if column not in key_columns],
-        condition=Q(status=ListingStatus.ACTIVE),
-    )
 
 
 class Listing(UUIDModel):
@@ -75,6 +56,11 @@ class Listing(UUIDModel):
     district = models.ForeignKey(District, on_delete=models.PROTECT, related_name="listings")
     lat = models.FloatField()
     lng = models.FloatField()
+    grid_position = models.GeneratedField(
+        expression=build_position_expression(),
+        output_field=models.BigIntegerField(),
+        db_persist=True,
+    )
     description = models.TextField(max_length=MAX_DESCRIPTION_LENGTH, blank=True)
     ad_license_number = models.CharField(  # noqa: DJ001
         max_length=MAX_AD_LICENSE_NUMBER_LENGTH, null=True, blank=True
@@ -100,9 +86,7 @@ class Listing(UUIDModel):
 
     class Meta:
         indexes = [
-            build_search_index("listing_search_newest", "activated_at", "id"),
-            build_search_index("listing_search_price", "comparable_price_sar", "id"),
-            build_search_index("listing_search_location", "lat", "lng"),
+            *SEARCH_INDEXES,
             models.Index(name="listing_owner_created", fields=["owner", "created_at", "id"]),
         ]
         constraints = [

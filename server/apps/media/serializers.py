@@ -6,6 +6,7 @@ from django.conf import settings
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from apps.core.serializers import ReadOnlyModelSerializer
 from apps.media.errors import MediaErrorCode
 from apps.media.limits import MAX_PHOTO_BYTES, MAX_VIDEO_BYTES
 from apps.media.models import Media, MediaKind, MediaState
@@ -13,7 +14,7 @@ from apps.media.renditions import output
 from apps.media.storage import get_rendition_root_url
 
 
-class MediaCoverSerializer(serializers.ModelSerializer[Media]):
+class MediaCoverSerializer(ReadOnlyModelSerializer[Media]):
     thumb_url = serializers.SerializerMethodField()
 
     class Meta:

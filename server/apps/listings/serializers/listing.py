@@ -3,6 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from apps.accounts.serializers import PublicUserSerializer
+from apps.core.serializers import ReadOnlyModelSerializer
 from apps.geo.serializers import CitySummarySerializer, DistrictSummarySerializer
 from apps.listings.models import Listing, ListingStatus
 from apps.media.models import Media
@@ -17,7 +18,7 @@ class VisibleMediaSerializer(serializers.ListSerializer[Media]):
         return instance.media.all() if is_owner else instance.get_ready_media()
 
 
-class BaseListingSerializer(serializers.ModelSerializer[Listing]):
+class BaseListingSerializer(ReadOnlyModelSerializer[Listing]):
     owner_id = serializers.UUIDField(read_only=True)
     city = CitySummarySerializer(read_only=True)
     district = DistrictSummarySerializer(read_only=True)

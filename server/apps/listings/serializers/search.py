@@ -12,8 +12,8 @@ class ListingCountSerializer(serializers.Serializer[Any]):
 
 class MapClusterSerializer(serializers.Serializer[Any]):
     id = serializers.CharField()
-    lat = serializers.FloatField()
-    lng = serializers.FloatField()
+    lat = serializers.FloatField(source="bbox.centre.lat")
+    lng = serializers.FloatField(source="bbox.centre.lng")
     listing_count = serializers.IntegerField()
     bbox = serializers.ListField(
         child=serializers.FloatField(),

@@ -1,0 +1,39 @@
+"""Covering indexes of the active listings, with which a search reads no table row."""
+
+from django.db.models import Index, Q
+
+from apps.listings.choices import ListingStatus
+
+# Fixed-width columns come first: PostgreSQL finds them in an index entry without decoding others.
+MAP_COLUMNS = ["lat", "lng", "grid_position"]
+FILTER_COLUMNS = [
+    "comparable_price_sar",
+    "id",
+    "owner",
+    "area_m2",
+    "bedrooms",
+    "purpose",
+    "type",
+    "city",
+    "district",
+]
+
+
+def _build_index(name: str, key_columns: list[str], covered_columns: list[str]) -> Index:
+    return Index(
+        name=name,
+        fields=key_columns,
+        include=[column for column in covered_columns if column not in key_columns],
+        condition=Q(status=ListingStatus.ACTIVE),
+    )
+
+
+SEARCH_INDEXES = [
+    _build_index("listing_search_newest", ["activated_at", "id"], FILTER_COLUMNS),
+    _build_index(
+        "listing_search_price", ["comparable_price_sar", "id"], MAP_COLUMNS + FILTER_COLUMNS
+    ),
+    _build_index("listing_search_location", ["lat", "lng"], MAP_COLUMNS + FILTER_COLUMNS),
+    # An unfiltered map reads every listing in view, so it gets an index a quarter of the size.
+    _build_index("listing_map_unfiltered", ["lat", "lng"], MAP_COLUMNS),
+]
