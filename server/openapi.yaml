@@ -1523,6 +1523,12 @@ components:
       - nameEn
     CitySummary:
       type: object
+      description: |-
+        A ModelSerializer for the hundreds of values on a listing page.
+
+        It copies an undeclared field straight from the instance, where DRF would build a Field on
+        every request and call it for every value. Such a field must be a string, number, boolean,
+        UUID or datetime; declare any other.
       properties:
         id:
           type: string
@@ -1666,6 +1672,12 @@ components:
       - nameEn
     DistrictSummary:
       type: object
+      description: |-
+        A ModelSerializer for the hundreds of values on a listing page.
+
+        It copies an undeclared field straight from the instance, where DRF would build a Field on
+        every request and call it for every value. Such a field must be a string, number, boolean,
+        UUID or datetime; declare any other.
       properties:
         id:
           type: string
@@ -1976,6 +1988,12 @@ components:
       type: string
     Listing:
       type: object
+      description: |-
+        A ModelSerializer for the hundreds of values on a listing page.
+
+        It copies an undeclared field straight from the instance, where DRF would build a Field on
+        every request and call it for every value. Such a field must be a string, number, boolean,
+        UUID or datetime; declare any other.
       properties:
         id:
           type: string
@@ -2253,6 +2271,12 @@ components:
       type: string
     ListingSummary:
       type: object
+      description: |-
+        A ModelSerializer for the hundreds of values on a listing page.
+
+        It copies an undeclared field straight from the instance, where DRF would build a Field on
+        every request and call it for every value. Such a field must be a string, number, boolean,
+        UUID or datetime; declare any other.
       properties:
         id:
           type: string
@@ -2406,6 +2430,12 @@ components:
       - rentPeriod
     Media:
       type: object
+      description: |-
+        A ModelSerializer for the hundreds of values on a listing page.
+
+        It copies an undeclared field straight from the instance, where DRF would build a Field on
+        every request and call it for every value. Such a field must be a string, number, boolean,
+        UUID or datetime; declare any other.
       properties:
         id:
           type: string
@@ -2484,6 +2514,12 @@ components:
       - width
     MediaCover:
       type: object
+      description: |-
+        A ModelSerializer for the hundreds of values on a listing page.
+
+        It copies an undeclared field straight from the instance, where DRF would build a Field on
+        every request and call it for every value. Such a field must be a string, number, boolean,
+        UUID or datetime; declare any other.
       properties:
         thumbUrl:
           type: string
@@ -2597,6 +2633,12 @@ components:
       - text
     NearbyListing:
       type: object
+      description: |-
+        A ModelSerializer for the hundreds of values on a listing page.
+
+        It copies an undeclared field straight from the instance, where DRF would build a Field on
+        every request and call it for every value. Such a field must be a string, number, boolean,
+        UUID or datetime; declare any other.
       properties:
         id:
           type: string

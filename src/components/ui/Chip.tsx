@@ -2,12 +2,16 @@ import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
+import { useFormatters } from '@/hooks/useFormatters';
+
 import { Icon } from './Icon';
 import { PressableScale, type PressableScaleProps } from './PressableScale';
 import { Text } from './Text';
 
 export interface ChipProps extends Omit<PressableScaleProps, 'children'> {
   label: string;
+  /** How many items the chip selects. */
+  count?: number;
   role?: 'button' | 'checkbox' | 'radio';
   isSelected?: boolean;
   icon?: LucideIcon;
@@ -16,6 +20,7 @@ export interface ChipProps extends Omit<PressableScaleProps, 'children'> {
 
 export function Chip({
   label,
+  count,
   role = 'button',
   isSelected = false,
   icon,
@@ -23,12 +28,14 @@ export function Chip({
   className,
   ...props
 }: ChipProps) {
+  const { formatNumber } = useFormatters();
+  const countLabel = count === undefined ? null : formatNumber(count);
   const iconColor = isSelected ? 'primary' : 'muted';
 
   return (
     <PressableScale
       role={role}
-      aria-label={label}
+      aria-label={countLabel ? `${label} (${countLabel})` : label}
       aria-checked={role === 'button' ? undefined : isSelected}
       className={clsx('py-1', className)}
       {...props}
@@ -48,6 +55,11 @@ export function Chip({
         >
           {label}
         </Text>
+        {countLabel ? (
+          <Text variant="caption" weight="semibold" color={iconColor}>
+            {countLabel}
+          </Text>
+        ) : null}
         {trailingIcon && <Icon icon={trailingIcon} size={14} color={iconColor} />}
       </View>
     </PressableScale>

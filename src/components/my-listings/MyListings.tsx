@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { DraftCard } from '@/components/listing-form/DraftCard';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { useDrafts } from '@/hooks/useDrafts';
+
+import { NoListingsState } from './NoListingsState';
+import { OwnedListingList } from './OwnedListingList';
+import { type StatusFilter, StatusFilterChips } from './StatusFilterChips';
+
+export function MyListings() {
+  const [filter, setFilter] = useState<StatusFilter>('all');
+  const drafts = useDrafts();
+  const hasDrafts = drafts.length > 0;
+  const draftCards = drafts.map((draft) => <DraftCard key={draft.listingId} draft={draft} />);
+  const emptyState = <NoListingsState filter={filter} onShowAll={() => setFilter('all')} />;
+
+  function renderList() {
+    if (filter === 'draft') return hasDrafts ? <ScrollBody>{draftCards}</ScrollBody> : emptyState;
+    const showsDrafts = filter === 'all' && hasDrafts;
+    return (
+      <OwnedListingList
+        key={filter}
+        status={filter === 'all' ? undefined : filter}
+        header={showsDrafts ? <View className="gap-3 pb-3">{draftCards}</View> : null}
+        emptyState={showsDrafts ? null : emptyState}
+      />
+    );
+  }
+
+  return (
+    <>
+      <StatusFilterChips selectedFilter={filter} draftCount={drafts.length} onSelect={setFilter} />
+      {renderList()}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import Pause from 'lucide-react-native/icons/pause';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ListingUploadStatus } from '@/components/listing-form/ListingUploadStatus';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useToggleListingPause } from '@/hooks/useOwnedListingMutations';
+import { useProcessingPoll } from '@/hooks/useProcessingPoll';
+import { requireOnline } from '@/lib/guards';
+import type { Listing } from '@/types/api';
+
+import { OwnedListingHeader } from './OwnedListingHeader';
+import { StatsLink } from './StatsLink';
+
+interface OwnedListingCardProps {
+  listing: Listing;
+  onDelete: (listing: Listing) => void;
+}
+
+export function OwnedListingCard({ listing, onDelete }: OwnedListingCardProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const pauseToggle = useToggleListingPause();
+  const isPaused = listing.status === 'paused';
+  useProcessingPoll(listing);
+
+  return (
+    <Card>
+      <OwnedListingHeader listing={listing} />
+      <ListingUploadStatus listing={listing} />
+      {listing.activatedAt !== null && <StatsLink listing={listing} />}
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          variant="secondary"
+          size="medium"
+          icon={Pencil}
+          label={t('common.edit')}
+          className="grow"
+          onPress={() => router.push(`/listings/${listing.id}/edit`)}
+        />
+        {listing.status !== 'processing' && (
+          <Button
+            variant={isPaused ? 'primary' : 'secondary'}
+            size="medium"
+            icon={isPaused ? Play : Pause}
+            label={t(isPaused ? 'myListings.resume' : 'myListings.pause')}
+            className="grow"
+            isDimmed={!isOnline}
+            // A recycled cell keeps the mutation of the listing that it showed before.
+            isLoading={pauseToggle.isPending && pauseToggle.variables.id === listing.id}
+            onPress={() => requireOnline(() => pauseToggle.mutate(listing))}
+          />
+        )}
+        <IconButton
+          icon={Trash}
+          variant="danger"
+          label={t('common.delete')}
+          onPress={() => requireOnline(() => onDelete(listing))}
+        />
+      </View>
+    </Card>
+  );
+}
