@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import type { BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
 import { expect, test as base } from '@playwright/test';
 
-import { callApi } from './api';
 import { API_URL, PREVIEW_URL } from './environment';
 import type { TestUser } from './users';
 
@@ -21,9 +20,10 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures>({
   resetData: [
-    async ({}, provide) => {
+    async ({ request }, provide) => {
+      const sendReset = () => request.post(`${API_URL}/e2e/reset`, { failOnStatusCode: true });
       // A task of the previous test can still hold row locks and deadlock the truncation.
-      await expect(() => callApi('POST', '/e2e/reset')).toPass();
+      await expect(sendReset).toPass();
       await provide();
     },
     { auto: true },

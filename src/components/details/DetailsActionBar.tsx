@@ -8,8 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { useCallAdvertiser } from '@/hooks/useCallAdvertiser';
-import { useMessageAdvertiser } from '@/hooks/useMessageAdvertiser';
 import { useIsListingOwner } from '@/hooks/useIsListingOwner';
+import { useMessageAdvertiser } from '@/hooks/useMessageAdvertiser';
 import type { Listing } from '@/types/api';
 
 export function DetailsActionBar({ listing }: { listing: Listing }) {

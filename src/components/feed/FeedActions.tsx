@@ -15,9 +15,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useCallAdvertiser } from '@/hooks/useCallAdvertiser';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsListingOwner } from '@/hooks/useIsListingOwner';
 import { useMessageAdvertiser } from '@/hooks/useMessageAdvertiser';
 import { useShareListing } from '@/hooks/useShareListing';
-import { useIsListingOwner } from '@/hooks/useIsListingOwner';
 import { getListingVideo } from '@/lib/listingMedia';
 import type { Listing } from '@/types/api';
 
