@@ -19,6 +19,11 @@ textarea {
   outline: none;
 }
 
+/* On a phone, a multiline TextInput grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* On a phone, Text reads left as the layout's start and right as its end. */
 [dir='ltr'] {
   --layout-start: left;

@@ -2,16 +2,18 @@ import { Tabs } from 'expo-router/js-tabs';
 
 import { TabBar } from '@/components/navigation/TabBar';
 import { useSignedInUser } from '@/hooks/useSignedInUser';
+import { useUnreadCount } from '@/hooks/useUnreadCount';
 
 export default function TabsLayout() {
   const user = useSignedInUser();
+  const unreadCount = useUnreadCount();
 
   return (
     <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="index" />
       <Tabs.Screen name="search" />
       <Tabs.Screen name="map" />
-      <Tabs.Screen name="messages" />
+      <Tabs.Screen name="messages" options={{ tabBarBadge: unreadCount }} />
       <Tabs.Protected guard={user?.role === 'coordinator'}>
         <Tabs.Screen name="desk" />
       </Tabs.Protected>

@@ -3,6 +3,7 @@ import { createContext, useContext } from 'react';
 import type { DatePickerAdapter } from './date-picker/DatePickerAdapter';
 import type { FileAdapter } from './files/FileAdapter';
 import type { MapAdapter } from './map/MapAdapter';
+import type { PushGateway } from './push-gateway/PushGateway';
 import type { ShareSheet } from './share-sheet/ShareSheet';
 import type { TokenStorage } from './token-storage/TokenStorage';
 
@@ -11,6 +12,7 @@ export interface Adapters {
   datePicker: DatePickerAdapter;
   files: FileAdapter;
   map: MapAdapter;
+  pushGateway: PushGateway;
   shareSheet: ShareSheet;
   tokenStorage: TokenStorage;
 }

@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 
 import { useAdapters } from '@/adapters/AdaptersContext';
 import { FONT_ASSETS } from '@/constants/fonts';
+import { useChatStore } from '@/store/useChatStore';
 import { useDraftStore } from '@/store/useDraftStore';
 import { useFilterStore } from '@/store/useFilterStore';
 import { useSettingsStore } from '@/store/useSettingsStore';
@@ -11,7 +12,13 @@ import { useUploadStore } from '@/store/useUploadStore';
 
 import { persistToken, restoreSession } from './restoreSession';
 
-const PERSISTED_STORES = [useDraftStore, useUploadStore, useFilterStore, useSettingsStore];
+const PERSISTED_STORES = [
+  useChatStore,
+  useDraftStore,
+  useUploadStore,
+  useFilterStore,
+  useSettingsStore,
+];
 
 /** Loads the fonts, the persisted stores and the session, then hides the splash screen. */
 export function useIsAppReady(): boolean {

@@ -1,6 +1,7 @@
 import { createFakeDatePicker } from './fakeDatePicker';
 import { createFakeFileAdapter } from './fakeFileAdapter';
 import { createFakeMap } from './fakeMap';
+import { createFakePushGateway } from './fakePushGateway';
 
 export function createFakeTokenStorage(token = null) {
   return {
@@ -19,6 +20,7 @@ export function createFakeAdapters() {
     datePicker: createFakeDatePicker(),
     files: createFakeFileAdapter(),
     map: createFakeMap(),
+    pushGateway: createFakePushGateway(),
     shareSheet: { shareMessage: jest.fn(async () => {}) },
     tokenStorage: createFakeTokenStorage(),
   };

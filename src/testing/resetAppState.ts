@@ -4,6 +4,7 @@ import { cleanup, configure } from '@testing-library/react-native';
 
 import { queryClient } from '@/lib/queryClient';
 import { useAuthStore } from '@/store/useAuthStore';
+import { useChatStore } from '@/store/useChatStore';
 import { useDraftStore } from '@/store/useDraftStore';
 import { useFilterStore } from '@/store/useFilterStore';
 import { usePlaybackStore } from '@/store/usePlaybackStore';
@@ -12,8 +13,10 @@ import { useToastStore } from '@/store/useToastStore';
 import { useUploadStore } from '@/store/useUploadStore';
 
 import { resetFakeApi } from './fakeApi';
+import { resetFakeWebSocket } from './fakeWebSocket';
 
 const STORES = [
+  useChatStore,
   usePlaybackStore,
   useDraftStore,
   useUploadStore,
@@ -28,6 +31,7 @@ configure({ asyncUtilTimeout: 5_000 });
 
 beforeEach(async () => {
   resetFakeApi();
+  resetFakeWebSocket();
   onlineManager.setOnline(true);
   STORES.forEach((store) => store.setState(store.getInitialState(), true));
   await AsyncStorage.clear();

@@ -1,6 +1,7 @@
 from collections.abc import Callable
 from functools import partial
 
+from dev.seeding.conversations import seed_conversations
 from dev.seeding.demo_data import DemoData
 from dev.seeding.engagement import seed_engagement
 from dev.seeding.inspections import seed_inspections
@@ -17,5 +18,6 @@ def list_steps(demo_data: DemoData) -> dict[str, Callable[[DemoData], None]]:
             for name in demo_data.read_json("properties.json")
         },
         "views and favourites": seed_engagement,
+        "conversations": seed_conversations,
         "inspections": seed_inspections,
     }

@@ -1,1 +1,53 @@
-export const chat = {};
+export const chat = {
+  guest: {
+    title: 'Talk to advertisers directly',
+    hint: 'Sign in to ask about a property and keep all your conversations in one place.',
+  },
+  empty: {
+    title: 'No conversations yet',
+    hint: 'Tap Message on a property you like. Questions about your own listings arrive here too.',
+    action: 'Browse properties',
+  },
+  conversation: 'Conversation',
+  deletedUser: 'Deleted user',
+  unnamedUser: 'Laqta user',
+  roles: { advertiser: 'Advertiser', seeker: 'Interested in your listing' },
+  ownListing: 'Your listing',
+  draft: 'Draft:',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  newMessages: 'New messages',
+  unreadCount_one: '{{count, number}} unread message',
+  unreadCount_other: '{{count, number}} unread messages',
+  scrollToLatest: 'Go to the latest message',
+  start: {
+    title: 'Start the conversation',
+    hint: 'Pick a question, or write your own.',
+  },
+  suggestions: {
+    availability: 'Is this property still available?',
+    visit: 'When can I see it?',
+    sale: 'Is the price negotiable?',
+    rent: 'What are the payment options?',
+  },
+  safetyTip: 'Never pay before you have seen the property and checked its title deed.',
+  composer: {
+    label: 'Message',
+    placeholder: 'Write a message…',
+    send: 'Send',
+    offline: "You're offline. Your message stays here until you reconnect.",
+    tooLong: 'This message is too long. Shorten it, or send it in parts.',
+  },
+  status: { sending: 'Sending', sent: 'Sent', read: 'Read', failed: 'Not sent' },
+  readOnly: {
+    listing_removed: 'This listing was removed, so the conversation is read-only.',
+    user_deleted: 'This person deleted their account, so the conversation is read-only.',
+    user_blocked: "You blocked this person. You can't message each other.",
+    user_unavailable: "This person can't receive messages.",
+  },
+  notificationChannels: {
+    messages: 'Messages',
+    listings: 'My listings',
+    inspections: 'Inspections',
+  },
+};

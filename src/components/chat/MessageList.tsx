@@ -1,0 +1,96 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type NativeScrollEvent, View } from 'react-native';
+
+import { CountBadge } from '@/components/ui/CountBadge';
+import { IconButton } from '@/components/ui/IconButton';
+import { Spinner } from '@/components/ui/Spinner';
+import { useMarkRead } from '@/hooks/useMarkRead';
+import { useLoadOlderMessages } from '@/hooks/useMessages';
+import type { MessageHistory } from '@/lib/chat/messageHistory';
+import type { ThreadMessage } from '@/lib/chat/threadMessages';
+import type { Conversation } from '@/types/api';
+
+import { MessageRow } from './MessageRow';
+import { SafetyTip } from './SafetyTip';
+
+/** Within this fraction of its height from the end, the list follows new messages. */
+const END_THRESHOLD = 0.25;
+const SCROLL_ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: END_THRESHOLD,
+  // An animation falls behind a burst of messages, and the list then stops following.
+  animateAutoScrollToBottom: false,
+};
+
+function isScrolledToEnd({
+  contentOffset,
+  contentSize,
+  layoutMeasurement,
+}: NativeScrollEvent): boolean {
+  const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+  return distanceToEnd <= layoutMeasurement.height * END_THRESHOLD;
+}
+
+interface MessageListProps {
+  conversation: Conversation;
+  history: MessageHistory;
+  messages: ThreadMessage[];
+}
+
+export function MessageList({ conversation, history, messages }: MessageListProps) {
+  const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<ThreadMessage>>(null);
+  const [isAtEnd, setIsAtEnd] = useState(true);
+  const loadOlderMessages = useLoadOlderMessages(conversation.id, history.olderCursor);
+
+  const unreadMessages = history.messages.filter(
+    ({ senderId, readAt }) => senderId === conversation.otherParty.id && !readAt,
+  );
+  // The separator stays where it was when the thread opened.
+  const [firstUnreadId] = useState(unreadMessages[0]?.id);
+  useMarkRead(conversation, isAtEnd ? unreadMessages.at(-1)?.id : undefined);
+
+  const lastMessage = messages.at(-1);
+  const sendingId = lastMessage?.status === 'sending' ? lastMessage.id : undefined;
+  useEffect(() => {
+    if (sendingId) listRef.current?.scrollToEnd({ animated: false });
+  }, [sendingId]);
+
+  return (
+    <View className="flex-1">
+      <FlashList
+        ref={listRef}
+        data={messages}
+        keyExtractor={(message) => message.id}
+        renderItem={({ item, index }) => (
+          <MessageRow
+            message={item}
+            previousMessage={messages[index - 1]}
+            isFirstUnread={item.id === firstUnreadId}
+          />
+        )}
+        ListHeaderComponent={history.olderCursor ? <Spinner className="py-4" /> : <SafetyTip />}
+        ListFooterComponent={<View className="h-3" />}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onStartReached={loadOlderMessages}
+        onStartReachedThreshold={1}
+        onScroll={({ nativeEvent }) => setIsAtEnd(isScrolledToEnd(nativeEvent))}
+        keyboardShouldPersistTaps="handled"
+      />
+      {!isAtEnd && (
+        <IconButton
+          icon={ChevronDown}
+          label={t('chat.scrollToLatest')}
+          variant="floating"
+          className="absolute bottom-3 end-3"
+          onPress={() => listRef.current?.scrollToEnd({ animated: false })}
+        >
+          <CountBadge count={unreadMessages.length} className="absolute -top-2" />
+        </IconButton>
+      )}
+    </View>
+  );
+}

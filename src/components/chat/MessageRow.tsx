@@ -1,0 +1,82 @@
+import clsx from 'clsx';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { OnlineButton } from '@/components/ui/OnlineButton';
+import { Text } from '@/components/ui/Text';
+import { useChatFormatters } from '@/hooks/useChatFormatters';
+import { dequeueMessage, enqueueMessage } from '@/lib/chat/outbox';
+import { getMessagePosition, type ThreadMessage } from '@/lib/chat/threadMessages';
+
+import { MessageBubble } from './MessageBubble';
+
+function DaySeparator({ sentAt }: { sentAt: string }) {
+  const { formatMessageDay } = useChatFormatters();
+
+  return (
+    <View className="mb-3 mt-1.5 self-center rounded-full bg-border px-3 py-0.5">
+      <Text role="heading" variant="caption" weight="medium">
+        {formatMessageDay(sentAt)}
+      </Text>
+    </View>
+  );
+}
+
+function UnreadSeparator() {
+  const { t } = useTranslation();
+
+  return (
+    <View className="mb-2.5 mt-1 flex-row items-center gap-3">
+      <View className="h-px flex-1 bg-primary/30" />
+      <Text variant="caption" weight="semibold" color="primary">
+        {t('chat.newMessages')}
+      </Text>
+      <View className="h-px flex-1 bg-primary/30" />
+    </View>
+  );
+}
+
+function FailedMessageActions({ message }: { message: ThreadMessage }) {
+  const { t } = useTranslation();
+  const { id, conversationId, text } = message;
+
+  return (
+    <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+      <Text role="alert" variant="chip" color="danger">
+        {t('chat.status.failed')}
+      </Text>
+      <OnlineButton
+        size="small"
+        variant="outline"
+        label={t('common.retry')}
+        onPress={() => enqueueMessage(conversationId, text, id)}
+      />
+      <Button
+        size="small"
+        variant="ghost"
+        label={t('common.delete')}
+        onPress={() => dequeueMessage(id)}
+      />
+    </View>
+  );
+}
+
+interface MessageRowProps {
+  message: ThreadMessage;
+  previousMessage?: ThreadMessage;
+  isFirstUnread: boolean;
+}
+
+export function MessageRow({ message, previousMessage, isFirstUnread }: MessageRowProps) {
+  const { isFirstOfDay, isFirstOfGroup } = getMessagePosition(message, previousMessage);
+
+  return (
+    <View className={clsx('px-3', isFirstOfGroup ? 'pt-2.5' : 'pt-[3px]')}>
+      {isFirstOfDay && <DaySeparator sentAt={message.sentAt} />}
+      {isFirstUnread && <UnreadSeparator />}
+      <MessageBubble message={message} hasTail={isFirstOfGroup} />
+      {message.status === 'failed' && <FailedMessageActions message={message} />}
+    </View>
+  );
+}

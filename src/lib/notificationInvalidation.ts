@@ -1,0 +1,36 @@
+import type { QueryKey } from '@tanstack/react-query';
+
+import type { PushNotification } from '@/types/api';
+
+import { CHAT_KEYS } from './chat/queryKeys';
+import { INSPECTION_KEYS } from './inspectionCache';
+import { cancelScheduledRefetches, scheduleRefetch } from './scheduleRefetch';
+import { subscribeToFrames } from './socket/appSocket';
+import { combineSubscriptions, type Unsubscribe } from './subscriptions';
+
+/** Feeds are left out: refetching one would move the card that is playing. */
+const OWN_LISTING_KEYS = [
+  ['listings', 'own'],
+  ['listings', 'detail'],
+];
+
+const STALE_KEYS_BY_KIND: Record<PushNotification['kind'], QueryKey[]> = {
+  message: [CHAT_KEYS.summaries, CHAT_KEYS.messages, CHAT_KEYS.details],
+  listing_active: OWN_LISTING_KEYS,
+  listing_media_failed: OWN_LISTING_KEYS,
+  inspection_updated: [INSPECTION_KEYS.all],
+  inspection_desk: [INSPECTION_KEYS.all],
+};
+
+/** Refetches what each notification is about and, after a connection, whatever may be missed. */
+export function invalidateOnNotifications(): Unsubscribe {
+  return combineSubscriptions(
+    subscribeToFrames('notification:new', ({ kind }) =>
+      STALE_KEYS_BY_KIND[kind].forEach(scheduleRefetch),
+    ),
+    subscribeToFrames('auth:ok', () =>
+      Object.values(STALE_KEYS_BY_KIND).flat().forEach(scheduleRefetch),
+    ),
+    cancelScheduledRefetches,
+  );
+}
