@@ -2,7 +2,9 @@
 
 from datetime import timedelta
 
+from celery.exceptions import OperationalError
 from django.db import transaction
+from django.db.models import F
 from django.utils import timezone
 from django.utils.crypto import constant_time_compare
 from rest_framework.exceptions import Throttled
@@ -17,19 +19,19 @@ CODE_LIFETIME = timedelta(minutes=5)
 MAX_ATTEMPT_COUNT = 5
 
 
-@transaction.atomic
 def request_code(identifier: str, locale: str) -> None:
     """Invalidate the current code of `identifier` and queue the delivery of a new one."""
     if not can_send_to(identifier):
         raise UnprocessableError("sms_unavailable", "No SMS backend serves this phone number.")
 
-    record, _ = OneTimeCode.objects.select_for_update().get_or_create(identifier=identifier)
-    _count_request(record)
-    record.code_digest = ""
-    record.attempt_count = 0
-    record.expires_at = timezone.now() + CODE_LIFETIME
-    record.save()
-    transaction.on_commit(lambda: send_code.delay(identifier, locale))
+    _reset_code(identifier)
+    try:
+        send_code.delay(identifier, locale)
+    except OperationalError:
+        # Otherwise five retries during a broker outage would lock the user out for an hour.
+        counted_codes = OneTimeCode.objects.filter(identifier=identifier, request_count__gt=0)
+        counted_codes.update(request_count=F("request_count") - 1)
+        raise
 
 
 def consume_code(identifier: str, code: str) -> None:
@@ -52,6 +54,16 @@ def consume_code(identifier: str, code: str) -> None:
 
     if not is_match:
         raise UnprocessableError("invalid_code", "code does not match.")
+
+
+@transaction.atomic
+def _reset_code(identifier: str) -> None:
+    record, _ = OneTimeCode.objects.select_for_update().get_or_create(identifier=identifier)
+    _count_request(record)
+    record.code_digest = ""
+    record.attempt_count = 0
+    record.expires_at = timezone.now() + CODE_LIFETIME
+    record.save()
 
 
 def _count_request(record: OneTimeCode) -> None:

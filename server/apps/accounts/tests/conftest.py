@@ -4,10 +4,9 @@ import pytest
 
 
 @pytest.fixture
-def post_code_request(guest_client, django_capture_on_commit_callbacks):
+def post_code_request(guest_client):
     def post_code_request(identifier, **fields):
-        with django_capture_on_commit_callbacks(execute=True):
-            return guest_client.post("/auth/request-code", {"identifier": identifier, **fields})
+        return guest_client.post("/auth/request-code", {"identifier": identifier, **fields})
 
     return post_code_request
 

@@ -1,8 +1,10 @@
 from collections import Counter
 from datetime import timedelta
 from functools import partial
+from unittest.mock import patch
 
 import pytest
+from celery.exceptions import OperationalError
 from django.db.models import F
 
 from apps.accounts.models import OneTimeCode
@@ -69,9 +71,10 @@ def test_code_is_bound_to_its_identifier(receive_code, verify_code):
     assert verify_code("other@example.com", receive_code(EMAIL)).status_code == 422
 
 
-def test_new_request_invalidates_previous_code(guest_client, receive_code, verify_code):
+def test_new_request_invalidates_previous_code(post_code_request, receive_code, verify_code):
     code = receive_code(EMAIL)
-    guest_client.post("/auth/request-code", {"identifier": EMAIL})
+    with patch("apps.accounts.codes.send_code"):
+        post_code_request(EMAIL)
 
     assert verify_code(EMAIL, code).json()["code"] == "invalid_code"
 
@@ -127,6 +130,15 @@ def test_request_limit_resets_after_an_hour(post_code_request):
     backdate_codes(hours=1)
 
     assert post_code_request(EMAIL).status_code == 204
+
+
+def test_broker_failure_spends_no_request(post_code_request):
+    with patch("apps.accounts.codes.send_code") as task:
+        task.delay.side_effect = OperationalError
+        with pytest.raises(OperationalError):
+            post_code_request(EMAIL)
+
+    assert OneTimeCode.objects.get().request_count == 0
 
 
 def test_requests_are_limited_per_ip_address(post_code_request, set_rate_limit):
