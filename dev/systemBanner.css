@@ -16,6 +16,7 @@
     14px/1.6 IBMPlexSansArabic_400Regular,
     system-ui;
   text-align: start;
+  white-space: pre-line;
   overflow-wrap: anywhere;
   cursor: pointer;
   animation: system-banner-enter 250ms ease-out;

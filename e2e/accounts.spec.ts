@@ -94,5 +94,5 @@ test('compare marks the favourite with the lowest price per m²', async ({ openA
   await page.getByRole('checkbox').last().click();
   await page.getByRole('button', { name: 'Compare (2)' }).click();
 
-  await expect(page.getByText(/^SAR 4,000\s*Lowest$/)).toBeVisible();
+  await expect(page.getByText(/^4,000\s*SAR\s*Lowest$/)).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getComparablePricePerM2 } from '@/lib/comparison';
+import { getRoundedPricePerM2 } from '@/lib/comparison';
 import type { Listing } from '@/types/api';
 
 import { useFormatters } from './useFormatters';
@@ -22,19 +22,20 @@ export const LISTING_FIELD_NAMES = [
 export type ListingFieldName = (typeof LISTING_FIELD_NAMES)[number];
 
 /** The display text of each field, or null where the field does not apply. */
-export function useListingFieldTexts(listing: Listing): Record<ListingFieldName, string | null> {
+type ListingFieldTexts = Record<ListingFieldName, string | null>;
+
+export function useFormatListingFields(): (listing: Listing) => ListingFieldTexts {
   const { t } = useTranslation();
   const { formatNumber, getLocalizedName } = useFormatters();
   const { formatListingPrice } = useListingFormatters();
   const formatCount = (count: number | null) => (count === null ? null : formatNumber(count));
-  const pricePerM2 = getComparablePricePerM2(listing);
 
-  return {
+  return (listing) => ({
     type: t(`listing.type.${listing.type}`),
     purpose: t(`listing.purpose.${listing.purpose}`),
     price: formatListingPrice(listing),
     pricePerM2: formatListingPrice({
-      priceSar: pricePerM2 < 1 ? pricePerM2 : Math.round(pricePerM2),
+      priceSar: getRoundedPricePerM2(listing),
       rentPeriod: listing.rentPeriod && 'yearly',
     }),
     area: t('listing.area', { value: listing.areaM2 }),
@@ -44,5 +45,9 @@ export function useListingFieldTexts(listing: Listing): Record<ListingFieldName,
     city: getLocalizedName(listing.city),
     district: getLocalizedName(listing.district),
     adLicenseNumber: listing.adLicenseNumber,
-  };
+  });
+}
+
+export function useListingFieldTexts(listing: Listing): ListingFieldTexts {
+  return useFormatListingFields()(listing);
 }

@@ -44,7 +44,7 @@ export function AccountFormLayout({
       <KeyboardAwareScrollView bottomOffset={KEYBOARD_OFFSET} keyboardShouldPersistTaps="handled">
         <View className="gap-3 px-4 pb-4" style={{ marginBottom: insets.bottom }}>
           <View className="items-center gap-1 px-4 pb-3">
-            <View className="mb-3 size-[72px] items-center justify-center rounded-[20px] border border-white/10 bg-navy">
+            <View className="mb-3 size-[72px] items-center justify-center rounded-[20px] border border-gold/30 bg-navy">
               {icon ? <Icon icon={icon} size={32} color="gold" /> : <BrandMark size={44} />}
             </View>
             <Text role="heading" variant="title" align="center">

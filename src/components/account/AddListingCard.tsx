@@ -17,7 +17,7 @@ export function AddListingCard() {
       aria-label={t('listing.actions.add')}
       onPress={() => requireSignIn(() => router.push('/listings/new'))}
     >
-      <View className="flex-row items-center gap-3 rounded-2xl border border-white/10 bg-navy p-4">
+      <View className="flex-row items-center gap-3 rounded-2xl border border-gold/30 bg-navy p-4">
         <BrandMark size={40} />
         <View className="flex-1">
           <Text variant="section" color="on-navy">

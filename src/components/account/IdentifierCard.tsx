@@ -9,6 +9,8 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import type { IdentifierForm } from '@/hooks/useIdentifierForm';
 
+/** Keeps the groups of a spaced number in order. Android reads `direction`, iOS the other. */
+const LEFT_TO_RIGHT_STYLE = { direction: 'ltr', writingDirection: 'ltr' } as const;
 const METHODS = ['phone', 'email'] as const;
 const INPUT_PROPS = {
   phone: { icon: Smartphone, inputMode: 'tel', autoComplete: 'tel', placeholder: '05X XXX XXXX' },
@@ -52,7 +54,7 @@ export function IdentifierCard({
             autoFocus
             autoCapitalize="none"
             autoCorrect={false}
-            style={{ writingDirection: 'ltr' }}
+            style={LEFT_TO_RIGHT_STYLE}
             onChangeText={field.onChange}
             onSubmitEditing={form.sendCode}
           />

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 export interface ComparisonCell {
   /** Null for a field that the listing's type does not have. */
   value: string | null;
-  caption?: string;
+  caption?: string | null;
   isLowest?: boolean;
 }
 
@@ -40,7 +40,7 @@ export function ComparisonRow({ icon, label, cells }: ComparisonRowProps) {
             key={index}
             accessible
             className={clsx(
-              'flex-1 items-center px-1 py-3',
+              'flex-1 items-center px-0.5 py-3',
               isLowest ? 'bg-success-tint' : 'bg-card',
             )}
           >

@@ -9,38 +9,34 @@ import { ScrollView, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useListingFormatters } from '@/hooks/useListingFormatters';
+import { useFormatListingFields } from '@/hooks/useListingFieldTexts';
 import { useScreenBottom } from '@/hooks/useScreenBottom';
-import { getComparablePricePerM2, hasLowestPricePerM2 } from '@/lib/comparison';
+import { getRoundedPricePerM2, hasLowestPricePerM2 } from '@/lib/comparison';
 import type { Listing } from '@/types/api';
 
 import { ComparisonColumnHeader } from './ComparisonColumnHeader';
 import { type ComparisonCell, ComparisonRow } from './ComparisonRow';
 
-/** Nine digits overflow one of three columns. */
-const MIN_COMPACT_PRICE_SAR = 100_000_000;
-/** Below this, the fraction tells prices apart: farmland costs a few riyals for each m². */
-const MIN_ROUNDED_PRICE_SAR = 100;
+const SIZE_ROWS = [
+  { field: 'area', icon: Scaling },
+  { field: 'bedrooms', icon: BedDouble },
+  { field: 'bathrooms', icon: Bath },
+] as const;
 
 export function ComparisonTable({ listings }: { listings: Listing[] }) {
   const { t } = useTranslation();
   const { inset } = useScreenBottom();
-  const { formatNumber, getLocalizedName } = useFormatters();
-  const { formatCompactPrice, formatPrice } = useListingFormatters();
+  const { formatNumber } = useFormatters();
+  const formatListingFields = useFormatListingFields();
+  const columns = listings.map(formatListingFields);
   const hasMixedPurposes = new Set(listings.map(({ purpose }) => purpose)).size > 1;
 
   function buildPriceCell(priceSar: number, rentPeriod: Listing['rentPeriod']): ComparisonCell {
+    const unit = t('listing.units.sar');
     return {
-      value:
-        priceSar >= MIN_COMPACT_PRICE_SAR
-          ? t('favourites.compare.compactPrice', { price: formatCompactPrice(priceSar) })
-          : formatPrice(priceSar >= MIN_ROUNDED_PRICE_SAR ? Math.round(priceSar) : priceSar),
-      caption: rentPeriod ? t(`listing.rentPeriod.${rentPeriod}`) : undefined,
+      value: formatNumber(priceSar),
+      caption: rentPeriod ? `${unit} ${t(`listing.rentPeriod.${rentPeriod}`)}` : unit,
     };
-  }
-
-  function buildCountCell(count: number | null): ComparisonCell {
-    return { value: count === null ? null : formatNumber(count) };
   }
 
   return (
@@ -60,36 +56,22 @@ export function ComparisonTable({ listings }: { listings: Listing[] }) {
           icon={Ruler}
           label={t('listing.fields.pricePerM2')}
           cells={listings.map((listing) => ({
-            ...buildPriceCell(getComparablePricePerM2(listing), listing.rentPeriod && 'yearly'),
+            ...buildPriceCell(getRoundedPricePerM2(listing), listing.rentPeriod && 'yearly'),
             isLowest: hasLowestPricePerM2(listing, listings),
           }))}
         />
-        <ComparisonRow
-          icon={Scaling}
-          label={t('listing.fields.area')}
-          cells={listings.map(({ areaM2 }) => ({ value: t('listing.area', { value: areaM2 }) }))}
-        />
-        <ComparisonRow
-          icon={BedDouble}
-          label={t('listing.fields.bedrooms')}
-          cells={listings.map(({ bedrooms }) =>
-            bedrooms === 0
-              ? { value: t('listing.bedrooms', { count: 0 }) }
-              : buildCountCell(bedrooms),
-          )}
-        />
-        <ComparisonRow
-          icon={Bath}
-          label={t('listing.fields.bathrooms')}
-          cells={listings.map(({ bathrooms }) => buildCountCell(bathrooms))}
-        />
+        {SIZE_ROWS.map(({ field, icon }) => (
+          <ComparisonRow
+            key={field}
+            icon={icon}
+            label={t(`listing.fields.${field}`)}
+            cells={columns.map((texts) => ({ value: texts[field] }))}
+          />
+        ))}
         <ComparisonRow
           icon={MapPin}
           label={t('listing.fields.district')}
-          cells={listings.map(({ district, city }) => ({
-            value: getLocalizedName(district),
-            caption: getLocalizedName(city),
-          }))}
+          cells={columns.map(({ district, city }) => ({ value: district, caption: city }))}
         />
         {hasMixedPurposes && (
           <Text variant="caption" color="muted" align="center" className="p-4">

@@ -21,7 +21,6 @@ export const favourites: ArabicTexts<typeof english> = {
     selectionLimit: 'يمكنك مقارنة ثلاثة عقارات كحد أقصى.',
     submit: 'قارن ({{value, number}})',
     lowest: 'الأقل',
-    compactPrice: '{{price}} ر.س',
     notApplicable: 'لا ينطبق',
     mixedPurposes: 'تُقارن أسعار البيع وأسعار الإيجار كلٌّ على حدة.',
     empty: {

@@ -1,9 +1,9 @@
 export const account = {
   signIn: {
     title: 'Sign in to Laqta',
-    hint: "No password needed. We'll send you a code.",
+    hint: 'No password, just a one-time code.',
     method: 'Sign-in method',
-    firstUse: 'New here? The same code creates your account.',
+    firstUse: 'New here? This creates your account.',
   },
   phone: {
     method: 'Mobile',
@@ -42,7 +42,7 @@ export const account = {
     label: 'Name',
     firstUseTitle: "What's your name?",
     editTitle: 'Edit your name',
-    hint: 'It appears on your listings and messages.',
+    hint: 'Shown on your listings and chats.',
     required: 'Enter your name.',
     continue: 'Continue',
   },

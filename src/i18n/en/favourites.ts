@@ -14,11 +14,10 @@ export const favourites = {
   },
   compare: {
     title: 'Compare',
-    selectionHint: 'Select two or three properties',
+    selectionHint: 'Select two or three',
     selectionLimit: 'You can compare up to three properties.',
     submit: 'Compare ({{value, number}})',
     lowest: 'Lowest',
-    compactPrice: 'SAR {{price}}',
     notApplicable: 'Not applicable',
     mixedPurposes: 'Sale and rent prices are ranked separately.',
     empty: {
