@@ -6,7 +6,7 @@ from django.shortcuts import get_object_or_404
 
 from apps.accounts.models import User
 from apps.core.errors import ConflictError, UnprocessableError
-from apps.media.models import Media, MediaState
+from apps.media.models import Media, MediaState, MediaTombstone
 from apps.media.services.processing import enqueue_processing
 from apps.media.storage import save_chunk
 
