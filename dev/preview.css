@@ -49,9 +49,16 @@ textarea {
   overflow-anchor: none;
 }
 
-[data-testid='feed-page'] {
+[data-testid='feed-card'],
+[data-testid='feed-footer'] {
   scroll-snap-align: start;
   scroll-snap-stop: always;
+}
+
+/* A covered screen keeps its layout on a phone. With display: none, lists lose their position. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
 }
 
 /* A dragged image would take the pointer from a carousel. */

@@ -33,7 +33,7 @@ export function useFeedPosition(listings: Listing[], pageHeight: number): FeedPo
   const alignActivePage = useEffectEvent(() =>
     listRef.current?.scrollToOffset({ offset: activeIndex * pageHeight, animated: false }),
   );
-  useEffect(() => alignActivePage(), [shiftCount, pageHeight]);
+  useEffect(() => alignActivePage(), [shiftCount]);
 
   return {
     listRef,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 
-export interface Size {
+interface Size {
   width: number;
   height: number;
 }
@@ -12,8 +12,7 @@ export function useLayoutSize(): { size: Size; onLayout: (event: LayoutChangeEve
 
   function onLayout({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout;
-    // A screen that is hidden behind another can report an empty layout.
-    if (height > 0 && (width !== size.width || height !== size.height)) setSize({ width, height });
+    if (width !== size.width || height !== size.height) setSize({ width, height });
   }
 
   return { size, onLayout };

@@ -21,18 +21,7 @@ import { useShareListing } from '@/hooks/useShareListing';
 import { getListingVideo } from '@/lib/listingMedia';
 import type { Listing } from '@/types/api';
 
-const CAPTION_SHADOW = {
-  textShadowColor: 'rgba(0, 0, 0, 0.9)',
-  textShadowOffset: { width: 0, height: 1 },
-  textShadowRadius: 4,
-};
-
-interface FeedActionsProps {
-  listing: Listing;
-  hasCaptions: boolean;
-}
-
-export const FeedActions = memo(function FeedActions({ listing, hasCaptions }: FeedActionsProps) {
+export const FeedActions = memo(function FeedActions({ listing }: { listing: Listing }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const messageAdvertiser = useMessageAdvertiser();
@@ -41,40 +30,33 @@ export const FeedActions = memo(function FeedActions({ listing, hasCaptions }: F
   const isOwner = useIsListingOwner(listing);
 
   const renderAction = (
-    name: 'message' | 'call' | 'stats' | 'share' | 'details',
+    name: 'message' | 'call' | 'stats' | 'share',
     icon: LucideIcon,
     onPress: () => void,
   ) => (
-    <View className="items-center">
-      <IconButton
-        variant="overlay"
-        icon={icon}
-        label={t(`listing.actions.${name}`)}
-        onPress={onPress}
-      />
-      {hasCaptions && (
-        <Text aria-hidden variant="micro" color="on-navy" style={CAPTION_SHADOW}>
-          {t(`listing.actions.${name}`)}
-        </Text>
-      )}
-    </View>
+    <IconButton
+      variant="overlay"
+      icon={icon}
+      label={t(`listing.actions.${name}`)}
+      onPress={onPress}
+    />
   );
 
   return (
-    <View pointerEvents="box-none" className="min-w-16 items-center gap-2.5">
-      {getListingVideo(listing) && <SoundButton className="mb-1" />}
+    <View pointerEvents="box-none" className="items-center gap-3">
+      {getListingVideo(listing) && <SoundButton />}
       {isOwner ? (
         renderAction('stats', ChartColumn, () => router.push(`/listings/${listing.id}/stats`))
       ) : (
         <>
-          <View className="items-center">
-            <FavouriteButton listing={listing} variant="overlay" />
+          <View className="items-center rounded-full bg-black/55 pb-2">
+            <FavouriteButton listing={listing} variant="plain" />
             <Text
               aria-label={t('feed.likeCount', { count: listing.likeCount })}
               variant="caption"
               weight="semibold"
               color="on-navy"
-              style={CAPTION_SHADOW}
+              className="pointer-events-none -mt-2 px-1"
             >
               {formatNumber(listing.likeCount)}
             </Text>
@@ -84,7 +66,12 @@ export const FeedActions = memo(function FeedActions({ listing, hasCaptions }: F
         </>
       )}
       {renderAction('share', Share2, () => shareListing(listing))}
-      {renderAction('details', Info, () => router.push(`/listings/${listing.id}`))}
+      <IconButton
+        variant="gold"
+        icon={Info}
+        label={t('listing.actions.details')}
+        onPress={() => router.push(`/listings/${listing.id}`)}
+      />
     </View>
   );
 });

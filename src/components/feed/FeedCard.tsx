@@ -11,9 +11,6 @@ import { FeedActions } from './FeedActions';
 import { FeedCardInfo } from './FeedCardInfo';
 import { FeedCardMedia } from './FeedCardMedia';
 
-/** In a shorter card, the action column with its captions would reach the header. */
-const MIN_CAPTIONED_HEIGHT = 620;
-
 interface FeedCardProps {
   listing: Listing;
   height: number;
@@ -34,7 +31,7 @@ export const FeedCard = memo(function FeedCard({
   useListingView(listing.id, { isOnScreen: isActive, hasVideo, player });
 
   return (
-    <View testID="feed-page" aria-hidden={!isActive} className="overflow-hidden" style={{ height }}>
+    <View testID="feed-card" aria-hidden={!isActive} className="overflow-hidden" style={{ height }}>
       {/* The list recycles cards. The key discards the previous listing's playback state. */}
       <FeedCardMedia
         key={listing.id}
@@ -44,9 +41,9 @@ export const FeedCard = memo(function FeedCard({
         onDoubleTap={addFavourite}
         onVideoSettled={() => onVideoSettled(listing.id)}
       />
-      <View pointerEvents="box-none" className="flex-1 flex-row items-end gap-1 pb-6 pe-1.5 ps-4">
+      <View pointerEvents="box-none" className="flex-1 flex-row items-end gap-2 px-4 pb-6">
         <FeedCardInfo listing={listing} />
-        <FeedActions listing={listing} hasCaptions={height >= MIN_CAPTIONED_HEIGHT} />
+        <FeedActions listing={listing} />
       </View>
     </View>
   );

@@ -10,7 +10,7 @@ import { BrandMark } from '@/components/ui/BrandMark';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Text } from '@/components/ui/Text';
 
-const SCRIM_HEIGHT = 120;
+const SCRIM_HEIGHT = 96;
 
 /** Floats over the top of the feed. */
 export function FeedHeader() {

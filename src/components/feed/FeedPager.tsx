@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { QueryView } from '@/components/ui/QueryView';
 import { ThemeView } from '@/components/ui/ThemeView';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useScreenBottom } from '@/hooks/useScreenBottom';
 import type { PagedQueryResult } from '@/lib/pagination';
 import type { Listing } from '@/types/api';
@@ -17,12 +19,22 @@ interface FeedPagerProps {
 /** The vertical video feed with every query state. It fills its parent and is always dark. */
 export function FeedPager({ query, emptyState }: FeedPagerProps) {
   const { inset } = useScreenBottom();
+  const { size, onLayout } = useLayoutSize();
 
   return (
     <ThemeView colorScheme="dark" className="flex-1 bg-navy" style={{ paddingBottom: inset }}>
-      <QueryView query={query} skeleton={<FeedSkeleton />}>
-        {({ pages }) => (pages[0]?.results.length ? <FeedList query={query} /> : emptyState)}
-      </QueryView>
+      <View className="flex-1" onLayout={onLayout}>
+        <QueryView query={query} skeleton={<FeedSkeleton />}>
+          {({ pages }) =>
+            pages[0]?.results.length ? (
+              // The list caches the heights of unmounted cards, so a new height needs a new list.
+              <FeedList key={size.height} query={query} pageHeight={size.height} />
+            ) : (
+              emptyState
+            )
+          }
+        </QueryView>
+      </View>
     </ThemeView>
   );
 }

@@ -10,10 +10,11 @@ const VARIANTS = {
   plain: { className: '', color: 'foreground' },
   tint: { className: 'bg-tint', color: 'primary' },
   primary: { className: 'bg-primary', color: 'on-primary' },
+  gold: { className: 'bg-gold', color: 'navy' },
   danger: { className: 'bg-danger-tint', color: 'danger' },
   floating: { className: 'bg-card', color: 'foreground' },
   onNavy: { className: 'bg-white/10', color: 'on-navy' },
-  overlay: { className: 'bg-black/45', color: 'on-navy' },
+  overlay: { className: 'bg-black/55', color: 'on-navy' },
 } as const satisfies Record<string, { className: string; color: ThemeColor }>;
 
 export interface IconButtonProps
