@@ -5,6 +5,7 @@ import { buildPage, buildUser } from '@/testing/builders';
 import { buildErrorResponse, mockRoute } from '@/testing/fakeApi';
 import { buildInspection, CURRENT_TIME } from '@/testing/inspectionBuilders';
 import { mockInspectionWrite } from '@/testing/inspectionRoutes';
+import { pressByRole } from '@/testing/pressByRole';
 import { renderApp } from '@/testing/renderApp';
 
 const coordinator = buildUser({ role: 'coordinator' });
@@ -18,12 +19,8 @@ async function renderDeskRequest(status) {
   return { inspection, pickPdf: adapters.files.pickPdf };
 }
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
-function pickValue(fieldName, value) {
-  pressButton(fieldName);
+async function pickValue(fieldName, value) {
+  await pressByRole('button', fieldName);
   fireEvent.changeText(screen.getByLabelText('Picker value'), value);
 }
 
@@ -39,7 +36,7 @@ it('filters the queue by status', async () => {
   await renderApp('/desk', { user: coordinator });
   await screen.findByText('No requests here');
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Assigned (1)' }));
+  await pressByRole('radio', 'Assigned (1)');
 
   expect(await screen.findByText('Monday 11 January, 9:30 AM')).toBeOnTheScreen();
 });
@@ -47,7 +44,7 @@ it('filters the queue by status', async () => {
 it('calls the contact phone', async () => {
   await renderDeskRequest('submitted');
 
-  pressButton('Call requester');
+  await pressByRole('button', 'Call requester');
 
   expect(Linking.openURL).toHaveBeenCalledWith('tel:+966501234567');
 });
@@ -57,8 +54,8 @@ describe('appointment', () => {
     const { inspection } = await renderDeskRequest('submitted');
     const updateRequest = mockInspectionWrite(inspection, 'PATCH', '', 'confirmed');
 
-    pickValue(/^Time/, '10:30');
-    pressButton('Confirm appointment');
+    await pickValue(/^Time/, '10:30');
+    await pressByRole('button', 'Confirm appointment');
 
     await screen.findByLabelText('Confirmed: Current step');
     expect(updateRequest.mock.lastCall[0].body).toEqual({
@@ -70,8 +67,8 @@ describe('appointment', () => {
   it('refuses a time in the past', async () => {
     await renderDeskRequest('submitted');
 
-    pickValue(/^Date/, '2027-01-10');
-    pickValue(/^Time/, '00:30');
+    await pickValue(/^Date/, '2027-01-10');
+    await pickValue(/^Time/, '00:30');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Choose a time that is still ahead.');
     expect(screen.getByRole('button', { name: 'Propose this date' })).toBeDisabled();
@@ -81,9 +78,9 @@ describe('appointment', () => {
     const { inspection } = await renderDeskRequest('assigned');
     const updateRequest = mockInspectionWrite(inspection, 'PATCH', '', 'assigned');
 
-    pressButton('Reschedule');
-    pickValue(/^Date/, '2027-01-14');
-    pressButton('Confirm appointment');
+    await pressByRole('button', 'Reschedule');
+    await pickValue(/^Date/, '2027-01-14');
+    await pressByRole('button', 'Confirm appointment');
 
     await screen.findByText('Saved. The requester was notified.');
     expect(updateRequest.mock.lastCall[0].body).toEqual({
@@ -96,7 +93,7 @@ it("requires the engineer's name", async () => {
   await renderDeskRequest('confirmed');
 
   fireEvent.changeText(screen.getByLabelText('Engineer name'), '  ');
-  pressButton('Assign engineer');
+  await pressByRole('button', 'Assign engineer');
 
   expect(await screen.findByRole('alert')).toHaveTextContent("Enter the engineer's name.");
 });
@@ -107,7 +104,7 @@ describe('report', () => {
     mockRoute(`PUT /inspections/${inspection.id}/report`, () => new Promise(() => {}));
     pickPdf.mockResolvedValue(pdf);
 
-    pressButton('Choose PDF');
+    await pressByRole('button', 'Choose PDF');
 
     expect(await screen.findByRole('progressbar', { name: 'Uploading report' })).toBeOnTheScreen();
   });
@@ -117,7 +114,7 @@ describe('report', () => {
     const uploadRequest = mockRoute(`PUT /inspections/${inspection.id}/report`);
     pickPdf.mockResolvedValue({ ...pdf, sizeBytes: 20_000_001 });
 
-    pressButton('Choose PDF');
+    await pressByRole('button', 'Choose PDF');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/too large/);
     expect(uploadRequest).not.toHaveBeenCalled();
@@ -131,7 +128,7 @@ describe('report', () => {
     );
     pickPdf.mockResolvedValue(pdf);
 
-    pressButton('Choose PDF');
+    await pressByRole('button', 'Choose PDF');
 
     expect(await screen.findByRole('alert')).toHaveTextContent("That file isn't a PDF.");
   });
@@ -141,8 +138,8 @@ describe('cancellation', () => {
   it('requires a reason', async () => {
     await renderDeskRequest('assigned');
 
-    pressButton('Cancel request');
-    pressButton('Yes, cancel it');
+    await pressByRole('button', 'Cancel request');
+    await pressByRole('button', 'Yes, cancel it');
 
     expect(await screen.findByRole('alert')).toHaveTextContent('Tell the requester why.');
   });
@@ -150,12 +147,12 @@ describe('cancellation', () => {
   it('sends a reason that was typed before the sheet was dismissed', async () => {
     const { inspection } = await renderDeskRequest('assigned');
     const cancelRequest = mockInspectionWrite(inspection, 'POST', '/cancel', 'cancelled');
-    pressButton('Cancel request');
+    await pressByRole('button', 'Cancel request');
     fireEvent.changeText(screen.getByLabelText('Reason'), 'No access');
-    pressButton('Keep request');
+    await pressByRole('button', 'Keep request');
 
-    pressButton('Cancel request');
-    pressButton('Yes, cancel it');
+    await pressByRole('button', 'Cancel request');
+    await pressByRole('button', 'Yes, cancel it');
 
     await screen.findByLabelText('Cancelled: Ended');
     expect(cancelRequest.mock.lastCall[0].body).toEqual({ cancellationReason: 'No access' });

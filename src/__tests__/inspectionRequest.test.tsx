@@ -1,19 +1,16 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { InspectionOfferCard } from '@/components/inspection/InspectionOfferCard';
 import { buildListing, buildPage, buildUser } from '@/testing/builders';
 import { buildErrorResponse, mockRoute } from '@/testing/fakeApi';
 import { buildInspection, CURRENT_TIME } from '@/testing/inspectionBuilders';
+import { pressByRole } from '@/testing/pressByRole';
 import { renderApp, renderInApp } from '@/testing/renderApp';
 
 const user = buildUser();
 const listing = buildListing();
 const inspection = buildInspection('submitted', { listing, requester: user });
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderForm() {
   const { adapters } = await renderApp(`/listings/${listing.id}/request-inspection`, { user });
@@ -36,12 +33,12 @@ describe('request form', () => {
     });
     await renderForm();
 
-    await pressButton('Preferred date: Monday 11 January');
+    await pressByRole('button', 'Preferred date: Monday 11 January');
     fireEvent.changeText(screen.getByLabelText('Picker value'), '2027-01-25');
-    fireEvent.press(screen.getByRole('radio', { name: 'Evening' }));
+    await pressByRole('radio', 'Evening');
     fireEvent.changeText(screen.getByLabelText('Contact phone'), '٠٥٥ ٧٦٥ ٤٣٢١');
     fireEvent.changeText(screen.getByLabelText('Notes (optional)'), 'Check the roof');
-    await pressButton('Submit request');
+    await pressByRole('button', 'Submit request');
 
     expect(await screen.findByLabelText('Submitted: Current step')).toBeOnTheScreen();
     expect(createRequest.mock.lastCall[0].body).toMatchObject({
@@ -62,7 +59,7 @@ describe('request form', () => {
   it('limits the picker to 30 days from tomorrow in Riyadh', async () => {
     const { datePicker } = await renderForm();
 
-    await pressButton(/^Preferred date/);
+    await pressByRole('button', /^Preferred date/);
 
     expect(datePicker.Picker.mock.lastCall[0]).toMatchObject({
       minValue: '2027-01-11',
@@ -74,7 +71,7 @@ describe('request form', () => {
     await renderForm();
 
     jest.setSystemTime(Date.parse('2027-01-11T00:01:00+03:00'));
-    await pressButton('Submit request');
+    await pressByRole('button', 'Submit request');
 
     expect(await screen.findByText('Choose a day from tomorrow to 10 February.')).toBeOnTheScreen();
   });
@@ -83,7 +80,7 @@ describe('request form', () => {
     await renderForm();
 
     fireEvent.changeText(screen.getByLabelText('Contact phone'), '0501');
-    await pressButton('Submit request');
+    await pressByRole('button', 'Submit request');
 
     expect(await screen.findByText('Enter a complete phone number.')).toBeOnTheScreen();
   });
@@ -93,7 +90,7 @@ describe('request form', () => {
     mockRoute('POST /inspections', buildErrorResponse(422, 'validation_error', { fields }));
     await renderForm();
 
-    await pressButton('Submit request');
+    await pressByRole('button', 'Submit request');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/^Choose a day/);
   });
@@ -102,11 +99,12 @@ describe('request form', () => {
     const createRequest = mockRoute('POST /inspections', buildErrorResponse(500, 'server_error'));
     await renderForm();
     fireEvent.changeText(screen.getByLabelText('Notes (optional)'), 'Check the roof');
-    await pressButton('Submit request');
+    await pressByRole('button', 'Submit request');
     await screen.findByRole('button', { name: 'Retry' });
 
-    await act(() => fireEvent.press(screen.getByRole('button', { name: 'Submit request' })));
+    await pressByRole('button', 'Submit request');
 
+    await waitFor(() => expect(createRequest).toHaveBeenCalledTimes(2));
     const [[firstRequest], [secondRequest]] = createRequest.mock.calls;
     expect(secondRequest.body).toEqual(firstRequest.body);
   });
@@ -116,7 +114,7 @@ describe('request form', () => {
     await renderForm();
 
     act(() => onlineManager.setOnline(false));
-    await pressButton('Submit request');
+    await pressByRole('button', 'Submit request');
 
     expect(await screen.findByRole('alert')).toHaveTextContent("You're offline");
     expect(createRequest).not.toHaveBeenCalled();
@@ -126,7 +124,7 @@ describe('request form', () => {
     await renderForm();
     fireEvent.changeText(screen.getByLabelText('Notes (optional)'), 'Check the roof');
 
-    await pressButton('Back');
+    await pressByRole('button', 'Back');
 
     expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
   });
@@ -154,7 +152,7 @@ describe('offer card', () => {
     mockRoute('GET /inspections', buildPage([buildInspection('cancelled'), inspection]));
     await renderInApp(<InspectionOfferCard listing={listing} />, { user });
 
-    await pressButton('Follow your request');
+    await pressByRole('button', 'Follow your request');
 
     expect(await screen.findByLabelText('Submitted: Current step')).toBeOnTheScreen();
   });

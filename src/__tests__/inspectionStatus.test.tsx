@@ -1,10 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildPage, buildUser } from '@/testing/builders';
 import { buildErrorResponse, mockRoute } from '@/testing/fakeApi';
+import { acceptSocket, receiveFrame } from '@/testing/fakeWebSocket';
 import { buildInspection } from '@/testing/inspectionBuilders';
 import { mockInspectionWrite } from '@/testing/inspectionRoutes';
+import { pressByRole } from '@/testing/pressByRole';
 import { renderApp } from '@/testing/renderApp';
 
 async function renderStatusPage(inspection) {
@@ -36,13 +38,31 @@ describe('status page', () => {
     expect(screen.getByText(/^You asked for Tuesday 12 January/)).toBeOnTheScreen();
   });
 
+  it('shows the next step when its notification arrives', async () => {
+    const inspection = buildInspection('submitted');
+    const path = `/inspections/${inspection.id}`;
+    await renderStatusPage(inspection);
+    await acceptSocket();
+    // Completes the refetch that every new connection schedules.
+    await act(() => jest.advanceTimersByTimeAsync(5_000));
+    mockRoute(`GET ${path}`, buildInspection('confirmed'));
+
+    await receiveFrame('notification:new', {
+      id: crypto.randomUUID(),
+      kind: 'inspection_updated',
+      path,
+    });
+
+    expect(await screen.findByLabelText('Confirmed: Current step')).toBeOnTheScreen();
+  });
+
   it('cancels after a confirmation', async () => {
     const inspection = buildInspection('confirmed');
     mockInspectionWrite(inspection, 'POST', '/cancel', 'cancelled');
     await renderStatusPage(inspection);
 
-    fireEvent.press(screen.getByRole('button', { name: 'Cancel request' }));
-    fireEvent.press(await screen.findByRole('button', { name: 'Yes, cancel it' }));
+    await pressByRole('button', 'Cancel request');
+    await pressByRole('button', 'Yes, cancel it');
 
     expect(await screen.findByText('You cancelled this request.')).toBeOnTheScreen();
   });
@@ -65,8 +85,8 @@ describe('status page', () => {
       buildErrorResponse(409, 'inspection_status_conflict'),
     );
 
-    fireEvent.press(screen.getByRole('button', { name: 'Cancel request' }));
-    fireEvent.press(await screen.findByRole('button', { name: 'Yes, cancel it' }));
+    await pressByRole('button', 'Cancel request');
+    await pressByRole('button', 'Yes, cancel it');
 
     expect(await screen.findByLabelText('Engineer assigned: Current step')).toBeOnTheScreen();
   });
@@ -77,7 +97,7 @@ describe('status page', () => {
     await renderStatusPage(inspection);
     mockRoute(`GET /inspections/${inspection.id}`, { ...inspection, reportUrl });
 
-    fireEvent.press(screen.getByRole('button', { name: 'Open report' }));
+    await pressByRole('button', 'Open report');
 
     await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith(reportUrl));
   });
@@ -90,7 +110,7 @@ describe('My inspections', () => {
     mockRoute(`GET /inspections/${inspection.id}`, inspection);
     await renderApp('/inspections', { user: inspection.requester });
 
-    fireEvent.press(await screen.findByRole('link', { name: 'Villa for sale in Al Narjis' }));
+    await pressByRole('link', 'Villa for sale in Al Narjis');
 
     expect(await screen.findByLabelText('Inspected: Current step')).toBeOnTheScreen();
   });

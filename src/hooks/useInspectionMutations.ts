@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useAdapters } from '@/adapters/AdaptersContext';
 import { hasErrorStatus, hasFieldError } from '@/lib/apiError';
 import { cacheInspection, invalidateInspections } from '@/lib/inspectionCache';
 import { cancelInspection, createInspection, updateInspection } from '@/services/inspections';
@@ -16,11 +17,13 @@ function refetchAfterConflict(error: Error): void {
 
 export function useCreateInspection(): InspectionMutation<Schemas['InspectionCreateRequest']> {
   const { t } = useTranslation();
+  const { pushGateway } = useAdapters();
   return useMutation({
     mutationFn: createInspection,
     onSuccess: (inspection) => {
       cacheInspection(inspection);
       showToast({ message: t('inspection.request.submitted'), tone: 'success' });
+      void pushGateway.requestPermission();
     },
     onError: refetchAfterConflict,
     meta: {

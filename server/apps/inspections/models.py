@@ -36,8 +36,9 @@ class InspectionRequestQuerySet(models.QuerySet["InspectionRequest"]):
         )
 
     def count_open_by_status(self) -> dict[str, int]:
+        # Counting status, not id, lets inspection_open_queue answer without reading a row.
         return self.filter(status__in=OPEN_STATUSES).aggregate(
-            **{status.value: Count("id", filter=Q(status=status)) for status in OPEN_STATUSES}
+            **{status.value: Count("status", filter=Q(status=status)) for status in OPEN_STATUSES}
         )
 
 
@@ -83,6 +84,16 @@ class InspectionRequest(UUIDModel):
             models.Index(name="inspection_requester", fields=["requester", "updated_at", "id"]),
             models.Index(name="inspection_status", fields=["status", "updated_at", "id"]),
             models.Index(name="inspection_updated", fields=["updated_at", "id"]),
+            models.Index(
+                name="inspection_submitted_queue",
+                fields=["preferred_date", "created_at", "id"],
+                condition=Q(status=InspectionStatus.SUBMITTED),
+            ),
+            models.Index(
+                name="inspection_open_queue",
+                fields=["status", "confirmed_at", "id"],
+                condition=Q(status__in=OPEN_STATUSES),
+            ),
         ]
 
     def __str__(self) -> str:

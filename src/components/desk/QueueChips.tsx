@@ -15,19 +15,16 @@ export function QueueChips({ selectedStatus, counts, onSelect }: QueueChipsProps
   const { t } = useTranslation();
   return (
     <ChipRow className="border-b border-border bg-card py-1.5">
-      {INSPECTION_STATUSES.map((status) => {
-        const queue = t(`inspection.desk.queue.${status}`);
-        const value = counts?.[status];
-        return (
-          <Chip
-            key={status}
-            role="radio"
-            label={value ? t('inspection.desk.queueWithCount', { queue, value }) : queue}
-            isSelected={status === selectedStatus}
-            onPress={() => onSelect(status)}
-          />
-        );
-      })}
+      {INSPECTION_STATUSES.map((status) => (
+        <Chip
+          key={status}
+          role="radio"
+          label={t(`inspection.desk.queue.${status}`)}
+          count={counts?.[status]}
+          isSelected={status === selectedStatus}
+          onPress={() => onSelect(status)}
+        />
+      ))}
     </ChipRow>
   );
 }

@@ -27,8 +27,8 @@ export function ReportForm({ inspection }: { inspection: InspectionRequest }) {
   if (!inspection.reportUrl) {
     return (
       <>
-        <ChoosePdfButton onPress={() => requireOnline(pickReport)} />
         <FieldError message={fileError} />
+        <ChoosePdfButton onPress={() => requireOnline(pickReport)} />
       </>
     );
   }

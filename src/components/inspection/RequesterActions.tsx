@@ -7,10 +7,9 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Icon } from '@/components/ui/Icon';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Text } from '@/components/ui/Text';
 import { useCancelInspection } from '@/hooks/useInspectionMutations';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { requireOnline } from '@/lib/guards';
 import type { InspectionRequest } from '@/types/api';
 
 /** Cancel while it is allowed, then why it is not, and a new request after a cancellation. */
@@ -42,16 +41,15 @@ export function RequesterActions({ inspection }: { inspection: InspectionRequest
 
 function CancelButton({ inspectionId }: { inspectionId: string }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
   const { mutate, isPending } = useCancelInspection(inspectionId);
   return (
     <>
-      <Button
+      <OnlineButton
         variant="dangerTint"
         label={t('inspection.cancellation.action')}
-        isDimmed={!isOnline}
-        onPress={() => requireOnline(() => setIsConfirming(true))}
+
+        onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
         isOpen={isConfirming}

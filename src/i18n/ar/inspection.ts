@@ -105,7 +105,6 @@ export const inspection: ArabicTexts<typeof english> = {
     openCount_few: '{{count, number}} طلبات مفتوحة',
     openCount_many: '{{count, number}} طلباً مفتوحاً',
     openCount_other: '{{count, number}} طلب مفتوح',
-    queueWithCount: '{{queue}} ({{value, number}})',
     queue: {
       submitted: 'جديدة',
       confirmed: 'مؤكدة',

@@ -99,7 +99,6 @@ export const inspection = {
     title: 'Inspections Desk',
     openCount_one: '{{count, number}} open request',
     openCount_other: '{{count, number}} open requests',
-    queueWithCount: '{{queue}} ({{value, number}})',
     queue: {
       submitted: 'New',
       confirmed: 'Confirmed',

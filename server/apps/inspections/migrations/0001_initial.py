@@ -40,7 +40,7 @@ class Migration(migrations.Migration):
                 ('requester', models.ForeignKey(db_index=False, on_delete=django.db.models.deletion.PROTECT, related_name='inspections', to=settings.AUTH_USER_MODEL)),
             ],
             options={
-                'indexes': [models.Index(fields=['requester', 'updated_at', 'id'], name='inspection_requester'), models.Index(fields=['status', 'updated_at', 'id'], name='inspection_status'), models.Index(fields=['updated_at', 'id'], name='inspection_updated')],
+                'indexes': [models.Index(fields=['requester', 'updated_at', 'id'], name='inspection_requester'), models.Index(fields=['status', 'updated_at', 'id'], name='inspection_status'), models.Index(fields=['updated_at', 'id'], name='inspection_updated'), models.Index(condition=models.Q(('status', 'submitted')), fields=['preferred_date', 'created_at', 'id'], name='inspection_submitted_queue'), models.Index(condition=models.Q(('status__in', ['submitted', 'confirmed', 'assigned', 'inspected'])), fields=['status', 'confirmed_at', 'id'], name='inspection_open_queue')],
                 'constraints': [models.UniqueConstraint(condition=models.Q(('status__in', ['submitted', 'confirmed', 'assigned', 'inspected'])), fields=('listing', 'requester'), name='inspection_one_open_request')],
             },
         ),
