@@ -36,28 +36,30 @@ export function OwnedListingCard({ listing, onDelete }: OwnedListingCardProps) {
       <OwnedListingHeader listing={listing} />
       <ListingUploadStatus listing={listing} />
       {listing.activatedAt !== null && <StatsLink listing={listing} />}
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          variant="secondary"
-          size="medium"
-          icon={Pencil}
-          label={t('common.edit')}
-          className="grow"
-          onPress={() => router.push(`/listings/${listing.id}/edit`)}
-        />
-        {listing.status !== 'processing' && (
+      <View className="flex-row items-end gap-1.5">
+        <View className="flex-1 flex-row flex-wrap gap-1.5">
           <Button
-            variant={isPaused ? 'primary' : 'secondary'}
+            variant="secondary"
             size="medium"
-            icon={isPaused ? Play : Pause}
-            label={t(isPaused ? 'myListings.resume' : 'myListings.pause')}
+            icon={Pencil}
+            label={t('common.edit')}
             className="grow"
-            isDimmed={!isOnline}
-            // A recycled cell keeps the mutation of the listing that it showed before.
-            isLoading={pauseToggle.isPending && pauseToggle.variables.id === listing.id}
-            onPress={() => requireOnline(() => pauseToggle.mutate(listing))}
+            onPress={() => router.push(`/listings/${listing.id}/edit`)}
           />
-        )}
+          {listing.status !== 'processing' && (
+            <Button
+              variant={isPaused ? 'primary' : 'secondary'}
+              size="medium"
+              icon={isPaused ? Play : Pause}
+              label={t(isPaused ? 'myListings.resume' : 'myListings.pause')}
+              className="grow"
+              isDimmed={!isOnline}
+              // A recycled cell keeps the mutation of the listing that it showed before.
+              isLoading={pauseToggle.isPending && pauseToggle.variables.id === listing.id}
+              onPress={() => requireOnline(() => pauseToggle.mutate(listing))}
+            />
+          )}
+        </View>
         <IconButton
           icon={Trash}
           variant="danger"
