@@ -52,9 +52,32 @@ export async function createListing(
   owner: TestUser,
   { mediaPaths = [PHOTO_PATH], ...overrides }: ListingOptions = {},
 ): Promise<Listing> {
+  const mediaIds = await Promise.all(mediaPaths.map((mediaPath) => uploadMedia(owner, mediaPath)));
+  return publishListing(owner, mediaIds, overrides);
+}
+
+/** Publishes `listingCount` listings, each with its own copy of media that is processed once. */
+export async function createListings(
+  owner: TestUser,
+  listingCount: number,
+  mediaPaths: string[],
+): Promise<void> {
+  const { id } = await createListing(owner, { mediaPaths });
+  for (let index = 1; index < listingCount; index++) {
+    await publishListing(
+      owner,
+      await callApi<string[]>('POST', `/e2e/listings/${id}/media-copies`),
+    );
+  }
+}
+
+async function publishListing(
+  owner: TestUser,
+  mediaIds: string[],
+  overrides: Partial<Listing> = {},
+): Promise<Listing> {
   const fields = { ...DEFAULT_FIELDS, ...overrides };
   const area = await callApi<object>('GET', `/geo/resolve?lat=${fields.lat}&lng=${fields.lng}`);
-  const mediaIds = await Promise.all(mediaPaths.map((mediaPath) => uploadMedia(owner, mediaPath)));
   const { id } = await callApi<Listing>('POST', '/listings', {
     user: owner,
     body: { ...area, ...fields, mediaIds },

@@ -11,6 +11,7 @@ from dev.settings import *
 
 ROOT_URLCONF = "dev.e2e_urls"
 DATABASES["default"]["NAME"] += "_e2e"
+RATE_LIMITS["listing_creation"] = None
 
 REDIS_URL = offset_redis_database(REDIS_URL, 2)
 CELERY_BROKER_URL = REDIS_URL

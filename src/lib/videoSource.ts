@@ -1,17 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
 import type { VideoSourceObject } from 'expo-video';
 
-import { usePlaybackStore } from '@/store/usePlaybackStore';
+import { hasStalledRecently } from '@/store/usePlaybackStore';
 import type { Media } from '@/types/api';
 
 const SLOW_CELLULAR_GENERATIONS = ['2g', '3g'];
-/** If a stall affected one card only, a slow connection would stall on every second card. */
-export const STALL_EXPIRY_MS = 2 * 60_000;
-
-export function hasStalledRecently(): boolean {
-  const { stalledAt } = usePlaybackStore.getState();
-  return stalledAt !== null && Date.now() - stalledAt < STALL_EXPIRY_MS;
-}
 
 async function isOnSlowCellularNetwork(): Promise<boolean> {
   const { type, details } = await NetInfo.fetch();

@@ -11,6 +11,12 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./fakeBottomSheet'));
+// expo-router's testing library installs this mock, which lacks these two functions.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  clamp: (value, min, max) => Math.min(Math.max(value, min), max),
+  useReducedMotion: () => false,
+}));
 jest.mock('expo-video', () => jest.requireActual('./fakeVideo'));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { cleanup, configure } from '@testing-library/react-native';
 
@@ -33,6 +34,7 @@ beforeEach(async () => {
   resetFakeApi();
   resetFakeWebSocket();
   onlineManager.setOnline(true);
+  NetInfo.fetch.mockResolvedValue({ type: 'wifi' });
   STORES.forEach((store) => store.setState(store.getInitialState(), true));
   await AsyncStorage.clear();
 });

@@ -1,0 +1,62 @@
+import { screen } from 'expo-router/testing-library';
+
+import { buildListing } from '@/testing/builders';
+import { buildErrorResponse, mockRoute } from '@/testing/fakeApi';
+import {
+  advanceTime,
+  buildVideoListings,
+  emitPlaybackTimes,
+  renderFeed,
+  scrollToCard,
+} from '@/testing/feedActions';
+
+describe('a video card', () => {
+  const [listing] = buildVideoListings(1);
+
+  it.each([
+    ['one view after 2 s of playback', [1, 2, 3, 4, 5], 1],
+    ['one view when a short video loops past 2 s', [0.5, 1, 0, 0.5, 1], 1],
+    ['no view before 2 s of playback', [1, 1.9], 0],
+    ['no view for a seek', [0.5, 20, 20.5], 0],
+  ])('records %s', async (_name, playbackTimes, expectedViewCount) => {
+    const recordView = mockRoute(`POST /listings/${listing.id}/view`);
+    await renderFeed([listing]);
+
+    await emitPlaybackTimes(playbackTimes);
+    await advanceTime(5_000);
+
+    expect(recordView).toHaveBeenCalledTimes(expectedViewCount);
+  });
+});
+
+describe('a photo card', () => {
+  const listing = buildListing();
+
+  it('records a view after 2 s on screen', async () => {
+    const recordView = mockRoute(`POST /listings/${listing.id}/view`);
+    await renderFeed([listing]);
+
+    await advanceTime(2_000);
+
+    expect(recordView).toHaveBeenCalledTimes(1);
+  });
+
+  it('records no view when it is swiped away earlier', async () => {
+    const recordView = mockRoute(`POST /listings/${listing.id}/view`);
+    await renderFeed([listing, buildListing()]);
+
+    await scrollToCard(1);
+    await advanceTime(5_000);
+
+    expect(recordView).not.toHaveBeenCalled();
+  });
+
+  it('shows no error when the view request fails', async () => {
+    mockRoute(`POST /listings/${listing.id}/view`, buildErrorResponse(500, 'server_error'));
+    await renderFeed([listing]);
+
+    await advanceTime(2_500);
+
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+});
