@@ -27,7 +27,8 @@ export default function ResultsScreen() {
   const insets = useSafeAreaInsets();
   const [view, setView] = useState<ResultView>('list');
   const [sort, setSort] = useState<ListingSort>('newest');
-  const params = { ...useFilterStore(), sort };
+  // Without the default sort this is the Feed tab's query, whose pages are cached for offline use.
+  const params = { ...useFilterStore(), sort: sort === 'newest' ? undefined : sort };
   const query = useListingFeed(params);
   // A new key starts the new results at the top.
   const resultsKey = JSON.stringify(params);

@@ -39,7 +39,7 @@ export default function SearchScreen() {
         isTab
         variant="navy"
         title={t('search.title')}
-        headerClassName="rounded-b-3xl"
+        headerClassName="rounded-b-3xl border-b border-border"
         actions={<ClearFormButton onPress={clearForm} />}
         headerContent={
           <PurposeControl

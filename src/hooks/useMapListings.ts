@@ -1,6 +1,7 @@
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
+import { mergeCollidingMarkers } from '@/lib/markerCollision';
 import { fetchMapListings } from '@/services/discovery';
 import { useFilterStore } from '@/store/useFilterStore';
 import type { MapListings } from '@/types/api';
@@ -12,7 +13,10 @@ export function useMapListings(region: MapRegion | null): UseQueryResult<MapList
 
   return useQuery({
     queryKey: ['listings', 'map', filter, region],
-    queryFn: region ? ({ signal }) => fetchMapListings(filter, region, signal) : skipToken,
+    queryFn: region
+      ? async ({ signal }) =>
+          mergeCollidingMarkers(await fetchMapListings(filter, region, signal), region.zoom)
+      : skipToken,
     placeholderData: keepPreviousData,
     enabled: useIsFocused(),
     // Panning never returns to exactly the same region.

@@ -41,7 +41,7 @@ export function useMapMarkers(
     ];
     if (position) {
       const accessibilityLabel = t('map.yourPosition');
-      markers.push({
+      markers.unshift({
         id: 'position',
         kind: 'position',
         label: '',

@@ -9,6 +9,9 @@ import type { BoundingBox, MapRegion, MapTarget } from '@/types/geo';
 /** The share of the map's height, from the bottom, that a pin's card may cover. */
 const CARD_HEIGHT_RATIO = 0.4;
 
+/** A cluster opens no closer than this in one step, so that its surroundings stay in view. */
+const STREET_ZOOM = 15;
+
 export interface MapArea {
   bbox: BoundingBox;
   listingCount: number;
@@ -44,10 +47,14 @@ export function useMapSelection(
 
   function selectCluster(cluster: MapCluster, { zoom }: MapRegion): void {
     const bbox = parseBoundingBox(cluster.bbox);
-    if (cluster.isSinglePoint) return setSelection({ area: { ...cluster, bbox }, filter });
-    setSelection({});
     // The server's grid changes at whole zoom levels.
-    setTarget({ bbox, minZoom: Math.floor(zoom) + 1, maxZoom: MAX_ZOOM });
+    const minZoom = Math.floor(zoom) + 1;
+    if (cluster.isSinglePoint || minZoom >= MAX_ZOOM) {
+      setSelection({ area: { ...cluster, bbox, isSinglePoint: true }, filter });
+    } else {
+      setSelection({});
+      setTarget({ bbox, minZoom, maxZoom: Math.max(minZoom + 1, STREET_ZOOM) });
+    }
   }
 
   return {

@@ -19,10 +19,11 @@ interface MapTargetState {
 
 async function fetchMatchesExtent(filter: ListingFilter): Promise<BoundingBox | null> {
   const { clusters, pins } = await fetchMapListings(filter, WORLD);
-  return mergeBoundingBoxes([
+  const boxes = [
     ...clusters.map((cluster) => parseBoundingBox(cluster.bbox)),
     ...pins.map(createPointBoundingBox),
-  ]);
+  ];
+  return boxes.length > 0 ? mergeBoundingBoxes(boxes) : null;
 }
 
 /** A filter set on another screen moves the map to its matches. One changed on the map does not. */
@@ -39,8 +40,9 @@ export function useMapTarget(): MapTargetState {
       // Search applies its form on blur, which follows this screen's first focus.
       const frameId = requestAnimationFrame(() => {
         const filter = useFilterStore.getState();
-        if (filter !== lastSeenFilter.current && countActiveFilters(filter) > 0)
-          fetchExtent(filter);
+        // A purpose alone matches everywhere, so there is nowhere to move to.
+        const isSelective = countActiveFilters({ ...filter, purpose: undefined }) > 0;
+        if (isSelective && filter !== lastSeenFilter.current) fetchExtent(filter);
       });
       return () => {
         cancelAnimationFrame(frameId);

@@ -15,6 +15,8 @@ import type { Coordinates, MapTarget } from '@/types/geo';
 
 import { useDevicePosition } from './useDevicePosition';
 
+const CITY_ZOOM = 11;
+
 export interface Nearby {
   isOpen: boolean;
   /** The city whose centre replaces the device's position. */
@@ -51,7 +53,7 @@ export function useNearby(setTarget: (target: MapTarget) => void): Nearby {
   const showNearestListings = useEffectEvent((center: Coordinates) => {
     const points = [center, ...(firstPage?.results ?? [])];
     const bbox = mergeBoundingBoxes(points.map(createPointBoundingBox));
-    if (bbox) setTarget({ bbox });
+    setTarget({ bbox, maxZoom: points.length > 1 ? undefined : CITY_ZOOM });
   });
   useEffect(() => {
     if (origin && hasFirstPage) showNearestListings(origin);

@@ -19,8 +19,17 @@ export interface MapInsets {
   bottom: number;
 }
 
+interface Point {
+  x: number;
+  y: number;
+}
+
+function getWorldSize(zoom: number): number {
+  return WORLD_SIZE_AT_ZOOM_ZERO * 2 ** zoom;
+}
+
 /** Web Mercator, scaled to a unit square whose origin is the north-west corner. */
-function projectCoordinates({ lat, lng }: Coordinates): { x: number; y: number } {
+function projectCoordinates({ lat, lng }: Coordinates): Point {
   const mercatorY = Math.asinh(Math.tan((lat * Math.PI) / 180));
   return { x: 0.5 + lng / 360, y: 0.5 - mercatorY / (2 * Math.PI) };
 }
@@ -45,7 +54,7 @@ export function calculateCamera(target: MapTarget, size: MapSize, insets: MapIns
   );
   const fittingZoom = Math.log2(fittingWorldSize / WORLD_SIZE_AT_ZOOM_ZERO);
   const zoom = Math.min(Math.max(fittingZoom, minZoom), maxZoom);
-  const offsetY = (insets.bottom - insets.top) / 2 / (WORLD_SIZE_AT_ZOOM_ZERO * 2 ** zoom);
+  const offsetY = (insets.bottom - insets.top) / 2 / getWorldSize(zoom);
   const centerX = (topLeft.x + bottomRight.x) / 2;
   const centerY = (topLeft.y + bottomRight.y) / 2;
   return { center: unprojectPoint(centerX, centerY + offsetY), zoom };
@@ -53,12 +62,18 @@ export function calculateCamera(target: MapTarget, size: MapSize, insets: MapIns
 
 export function calculateRegion({ center, zoom }: MapCamera, size: MapSize): MapRegion {
   const { x, y } = projectCoordinates(center);
-  const worldSize = WORLD_SIZE_AT_ZOOM_ZERO * 2 ** zoom;
+  const worldSize = getWorldSize(zoom);
   const halfWidth = size.width / 2 / worldSize;
   const halfHeight = size.height / 2 / worldSize;
   const southWest = unprojectPoint(x - halfWidth, y + halfHeight);
   const northEast = unprojectPoint(x + halfWidth, y - halfHeight);
   return { bbox: [southWest.lng, southWest.lat, northEast.lng, northEast.lat], zoom };
+}
+
+export function measureScreenOffset(from: Coordinates, to: Coordinates, zoom: number): Point {
+  const start = projectCoordinates(from);
+  const end = projectCoordinates(to);
+  return { x: (end.x - start.x) * getWorldSize(zoom), y: (end.y - start.y) * getWorldSize(zoom) };
 }
 
 /** Compares within rounding error: about a metre, and a hundredth of a zoom level. */
@@ -81,9 +96,8 @@ export function createPointBoundingBox({ lat, lng }: Coordinates): BoundingBox {
   return [lng, lat, lng, lat];
 }
 
-/** The smallest box that contains all of `boxes`, or null if there are none. */
-export function mergeBoundingBoxes(boxes: BoundingBox[]): BoundingBox | null {
-  if (boxes.length === 0) return null;
+/** The smallest box that contains all of `boxes`, of which there must be at least one. */
+export function mergeBoundingBoxes(boxes: BoundingBox[]): BoundingBox {
   return boxes.reduce((first, second) => [
     Math.min(first[0], second[0]),
     Math.min(first[1], second[1]),

@@ -6,6 +6,9 @@ export interface NamedOption {
   nameEn: string;
 }
 
+/** People type it before a district's name, so by itself it is not a search yet. */
+const DISTRICT_PREFIX = 'حي';
+
 /** English names write the article as Al or, before some letters, as Ar, As, Ad and so on. */
 const TRANSLITERATED_ARTICLE = /\ba(?:l|dh?|n|r|sh?|th?|z)[\s-]+(?=\w)/gi;
 
@@ -14,6 +17,8 @@ export function filterByName<Option extends NamedOption>(
   options: Option[],
   searchText: string,
 ): Option[] {
+  if (normalizeSearchText(searchText) === DISTRICT_PREFIX) return [...options];
+
   const spellings = [searchText, searchText.replace(TRANSLITERATED_ARTICLE, '')];
   const searchKeys = spellings.map(normalizeSearchText);
 

@@ -1,5 +1,5 @@
 import type { Map as MapLibreMap, Point } from 'maplibre-gl';
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer } from 'react';
 
 import { Text } from '@/components/ui/Text';
 import type { Locale } from '@/types/api';
@@ -10,6 +10,7 @@ import { HtmlMarker } from './HtmlMarker';
 
 const MIN_DISTRICT_ZOOM = 9.5;
 const LABEL_SPACING = { x: 96, y: 52 };
+const MARKER_SPACING = { x: 48, y: 26 };
 
 interface AreaLabel extends Coordinates {
   id: string;
@@ -45,30 +46,42 @@ const CITY_LABELS = [...CITIES].map(([id, properties]) => ({
   ),
 }));
 
-/** Picks the labels that are in view and do not collide with an earlier one. */
-function selectVisibleLabels(map: MapLibreMap): AreaLabel[] {
+function isNearAny(point: Point, others: Point[], spacing: { x: number; y: number }): boolean {
+  return others.some(
+    ({ x, y }) => Math.abs(x - point.x) < spacing.x && Math.abs(y - point.y) < spacing.y,
+  );
+}
+
+/** Picks the labels that are in view and do not collide with a marker or an earlier label. */
+function selectVisibleLabels(map: MapLibreMap, markers: Coordinates[]): AreaLabel[] {
+  const markerPoints = markers.map((marker) => map.project(marker));
   const bounds = map.getBounds();
   const visibleLabels = new Map<AreaLabel, Point>();
 
   for (const label of map.getZoom() < MIN_DISTRICT_ZOOM ? CITY_LABELS : DISTRICT_LABELS) {
     if (!bounds.contains(label)) continue;
     const point = map.project(label);
-    const hasCollision = [...visibleLabels.values()].some(
-      ({ x, y }) =>
-        Math.abs(x - point.x) < LABEL_SPACING.x && Math.abs(y - point.y) < LABEL_SPACING.y,
-    );
+    const hasCollision =
+      isNearAny(point, markerPoints, MARKER_SPACING) ||
+      isNearAny(point, [...visibleLabels.values()], LABEL_SPACING);
     if (!hasCollision) visibleLabels.set(label, point);
   }
   return [...visibleLabels.keys()];
 }
 
+interface AreaLabelsProps {
+  map: MapLibreMap;
+  markers: Coordinates[];
+  locale: Locale;
+}
+
 /** The names of the districts in view or, from far away, of the cities. */
-export function AreaLabels({ map, locale }: { map: MapLibreMap; locale: Locale }) {
-  const [labels, setLabels] = useState(() => selectVisibleLabels(map));
+export function AreaLabels({ map, markers, locale }: AreaLabelsProps) {
+  const [, rerender] = useReducer((moveCount) => moveCount + 1, 0);
 
-  useEffect(() => map.on('moveend', () => setLabels(selectVisibleLabels(map))).unsubscribe, [map]);
+  useEffect(() => map.on('moveend', () => rerender()).unsubscribe, [map]);
 
-  return labels.map(({ id, names, isCity, lat, lng }) => (
+  return selectVisibleLabels(map, markers).map(({ id, names, isCity, lat, lng }) => (
     <HtmlMarker key={id} map={map} lat={lat} lng={lng} zIndex={0}>
       <div aria-hidden style={{ display: 'flex', maxWidth: LABEL_SPACING.x, userSelect: 'none' }}>
         <Text variant={isCity ? 'row' : 'micro'} color="muted" align="center">

@@ -1,13 +1,11 @@
-import 'maplibre-gl/dist/maplibre-gl.css';
-
-import { Map as MapLibreMap } from 'maplibre-gl';
+import type { Map as MapLibreMap } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { CAMERA_ANIMATION_MS, type MapViewProps } from '@/adapters/map/MapAdapter';
-import { MAX_ZOOM, MIN_ZOOM } from '@/lib/mapGeometry';
 
 import { AreaLabels } from './AreaLabels';
 import { createBaseStyle } from './baseStyle';
+import { createMap } from './createMap';
 import { HtmlMarker } from './HtmlMarker';
 import { MarkerButton } from './MarkerButton';
 
@@ -19,34 +17,13 @@ export function BrowserMapView(props: MapViewProps) {
 
   useEffect(() => {
     if (!containerRef.current) return;
-    const newMap = new MapLibreMap({
-      container: containerRef.current,
-      style: createBaseStyle(getLatestProps().colorScheme),
-      ...getLatestProps().camera,
-      minZoom: MIN_ZOOM,
-      maxZoom: MAX_ZOOM,
-      maxPitch: 0,
-      interactive: isInteractive,
-      dragRotate: false,
-      attributionControl: false,
-    });
-    newMap.touchZoomRotate.disableRotation();
-    newMap.keyboard.disableRotation();
-    newMap.on('load', () => {
-      setMap(newMap);
-      getLatestProps().onLoad();
-    });
-    newMap.on('error', () => getLatestProps().onError());
-    newMap.on('moveend', () => {
-      getLatestProps().onCameraChange({
-        center: { ...newMap.getCenter() },
-        zoom: newMap.getZoom(),
-      });
-    });
-    newMap.on('click', ({ originalEvent }) => {
-      if (originalEvent.target === newMap.getCanvas()) getLatestProps().onPress?.();
-    });
-    return () => newMap.remove();
+    try {
+      const newMap = createMap(containerRef.current, () => getLatestProps());
+      newMap.on('load', () => setMap(newMap));
+      return () => newMap.remove();
+    } catch {
+      getLatestProps().onError();
+    }
   }, [isInteractive]);
 
   useEffect(() => void map?.setStyle(createBaseStyle(colorScheme)), [map, colorScheme]);
@@ -55,7 +32,7 @@ export function BrowserMapView(props: MapViewProps) {
   return (
     <>
       <div ref={containerRef} data-testid="map" style={{ flex: 1 }} />
-      {map && <AreaLabels map={map} locale={locale} />}
+      {map && <AreaLabels map={map} markers={markers} locale={locale} />}
       {map &&
         markers.map((marker, index) => (
           <HtmlMarker

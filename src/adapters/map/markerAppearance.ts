@@ -17,7 +17,7 @@ export interface MarkerColors {
 export function getMarkerColors(kind: MapMarkerKind, colorScheme: ColorScheme): MarkerColors {
   const colors = THEME_COLORS[colorScheme];
   return {
-    pin: { fill: colors.card, stroke: colors.outline, text: colors.foreground },
+    pin: { fill: colors['on-navy'], stroke: colors.outline, text: colors.navy },
     selectedPin: { fill: colors.gold, stroke: colors.navy, text: colors.navy },
     cluster: { fill: colors.navy, stroke: colors['on-navy'], text: colors['on-navy'] },
     position: { fill: colors.primary, stroke: colors['on-navy'], text: colors['on-primary'] },

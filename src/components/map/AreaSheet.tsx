@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useListingFeed } from '@/hooks/useListingFeed';
+import { useAreaListings } from '@/hooks/useAreaListings';
 import type { MapArea } from '@/hooks/useMapSelection';
-import { useFilterStore } from '@/store/useFilterStore';
 
 import { ListingGoneNotice } from './ListingGoneNotice';
 import { MapListingList } from './MapListingList';
@@ -18,7 +17,7 @@ interface AreaSheetProps {
 /** Lists the listings in view, or those that share one point. */
 export function AreaSheet({ area, collapsedHeight, onClose }: AreaSheetProps) {
   const { t } = useTranslation();
-  const query = useListingFeed({ ...useFilterStore(), bbox: area.bbox.join(',') });
+  const query = useAreaListings(area.bbox);
 
   return (
     <MapSheet collapsedHeight={collapsedHeight} onClose={onClose}>

@@ -22,15 +22,22 @@ export function MapToolbar({ isNearbyOpen, onToggleNearby }: MapToolbarProps) {
   const insets = useSafeAreaInsets();
 
   return (
-    <View className="absolute inset-x-0 gap-1 pt-3" style={{ top: insets.top }}>
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-0 gap-1 pt-3"
+      style={{ top: insets.top }}
+    >
       <View className="flex-row items-center gap-2 px-4">
-        <View className="flex-1 rounded-full" style={FLOATING_SHADOW}>
+        <View className="flex-1 rounded-full border border-border" style={FLOATING_SHADOW}>
           <PurposeToggle variant="floating" />
         </View>
-        <FilterButton variant="floating" />
+        <View className="rounded-full border border-border">
+          <FilterButton variant="floating" />
+        </View>
       </View>
       <FilterChips
         isPurposeHidden
+        className="max-w-full self-start"
         leading={
           <Chip
             role="checkbox"

@@ -40,7 +40,7 @@ export const search: ArabicTexts<typeof english> = {
     upTo: 'حتى {{max, number}} م²',
   },
   yearlyRent: 'الإيجار السنوي',
-  yearlyRentHint: 'نقارن الإيجارات بقيمتها السنوية، بما فيها الشهرية.',
+  yearlyRentHint: 'يُحتسب الإيجار سنوياً، حتى لو أُعلن عنه بسعر شهري.',
   anyBedrooms: 'الكل',
   atLeast: '{{value, number}}+',
   minBedrooms: '{{value, number}} غرف فأكثر',

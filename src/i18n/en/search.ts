@@ -33,7 +33,7 @@ export const search = {
     upTo: 'Up to {{max, number}} m²',
   },
   yearlyRent: 'Rent per year',
-  yearlyRentHint: 'Rent is compared per year, monthly rent included.',
+  yearlyRentHint: 'Rent is compared per year, even when advertised monthly.',
   anyBedrooms: 'Any',
   atLeast: '{{value, number}}+',
   minBedrooms: '{{value, number}}+ beds',
