@@ -77,7 +77,7 @@ test('a failed video shows its poster and plays after Retry', async ({ openApp }
   const page = await openApp({ path: '/profile' });
   await page.route('**/*.mp4', (route) => route.fulfill({ status: 503 }));
   await page.getByRole('tab', { name: 'Feed' }).click();
-  await expect(page.getByText("The video couldn't be played")).toBeVisible();
+  await expect(page.getByText("The video didn't load")).toBeVisible();
   await expect(page.locator(`img[src="${listing.media[0]?.thumbUrl}"]`)).toBeVisible();
 
   await page.unrouteAll();

@@ -12,7 +12,8 @@ export function useLayoutSize(): { size: Size; onLayout: (event: LayoutChangeEve
 
   function onLayout({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout;
-    if (width !== size.width || height !== size.height) setSize({ width, height });
+    // A detached screen can report an empty layout.
+    if (height > 0 && (width !== size.width || height !== size.height)) setSize({ width, height });
   }
 
   return { size, onLayout };

@@ -1,7 +1,7 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ListingFacts } from '@/components/listing/ListingFacts';
 import { ListingPrice } from '@/components/listing/ListingPrice';
@@ -13,9 +13,12 @@ import { useListingFormatters } from '@/hooks/useListingFormatters';
 import { isolateText } from '@/lib/textDirection';
 import type { Listing } from '@/types/api';
 
+import { MIN_REGULAR_WIDTH } from './feedLayout';
+
 export const FeedCardInfo = memo(function FeedCardInfo({ listing }: { listing: Listing }) {
   const { t } = useTranslation();
   const { formatListingLocation } = useListingFormatters();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
 
   return (
     <View className="pointer-events-none flex-1 gap-1">
@@ -27,11 +30,15 @@ export const FeedCardInfo = memo(function FeedCardInfo({ listing }: { listing: L
           label={t(`listing.type.${listing.type}`)}
         />
       </View>
-      <ListingPrice listing={listing} variant="display" periodColor="foreground" />
+      <ListingPrice
+        listing={listing}
+        variant={isNarrow ? 'price' : 'display'}
+        periodColor="foreground"
+      />
       <ListingFacts listing={listing} iconColor="gold" />
       <View className="flex-row items-center gap-1.5">
         <Icon icon={MapPin} size={16} color="gold" />
-        <Text weight="medium" numberOfLines={2} className="shrink">
+        <Text weight="medium" numberOfLines={isNarrow ? 1 : 2} className="shrink">
           {formatListingLocation(listing)}
         </Text>
       </View>

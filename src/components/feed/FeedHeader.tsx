@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Scrim } from '@/components/playback/Scrim';
@@ -10,12 +10,15 @@ import { BrandMark } from '@/components/ui/BrandMark';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Text } from '@/components/ui/Text';
 
+import { MIN_REGULAR_WIDTH } from './feedLayout';
+
 const SCRIM_HEIGHT = 96;
 
 /** Floats over the top of the feed. */
 export function FeedHeader() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
 
   return (
     <>
@@ -32,9 +35,11 @@ export function FeedHeader() {
             className="flex-row items-center gap-1.5"
           >
             <BrandMark size={28} />
-            <Text variant="price" maxFontSizeMultiplier={1} className="hidden min-[360px]:flex">
-              {t('common.appName')}
-            </Text>
+            {!isNarrow && (
+              <Text variant="price" maxFontSizeMultiplier={1}>
+                {t('common.appName')}
+              </Text>
+            )}
           </View>
           <PurposeToggle variant="overlay" className="max-w-56 flex-1" />
           <FilterButton variant="overlay" />

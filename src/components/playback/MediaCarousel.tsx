@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
 
 import { DirectionView } from '@/components/ui/DirectionView';
@@ -38,10 +38,16 @@ export function MediaCarousel({
   const itemCount = mediaItems.length;
   const isScrollable = itemCount > 1;
   const mirrorIndex = (index: number): number => (isReversed ? itemCount - 1 - index : index);
+  const nearestPage = useRef(mirrorIndex(initialIndex));
+  const [isPastMidpoint, setIsPastMidpoint] = useState(false);
 
-  function reportIndex(progress: number): void {
-    // The progress of a looping carousel is unbounded in both directions.
-    onIndexChange(mirrorIndex(((Math.round(progress) % itemCount) + itemCount) % itemCount));
+  function trackProgress(progress: number): void {
+    const page = Math.round(progress);
+    if (page === nearestPage.current) return;
+    nearestPage.current = page;
+    setIsPastMidpoint(true);
+    // The page of a looping carousel is unbounded in both directions.
+    onIndexChange(mirrorIndex(((page % itemCount) + itemCount) % itemCount));
   }
 
   return (
@@ -59,7 +65,11 @@ export function MediaCarousel({
         renderWindowSize={3}
         style={{ width: size.width, height: '100%' }}
         onConfigurePanGesture={allowVerticalScroll}
-        onProgressChange={reportIndex}
+        onProgressChange={trackProgress}
+        onScrollStart={() => setIsPastMidpoint(false)}
+        // "page" follows a light flick, but undoes a long drag that ends without velocity.
+        snapMode={isPastMidpoint ? 'nearest' : 'page'}
+        snapMomentum={0}
         renderItem={({ item }) => (
           <DirectionView direction={direction} className="flex-1 overflow-hidden">
             {renderMedia(item)}

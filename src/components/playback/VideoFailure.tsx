@@ -15,7 +15,10 @@ export function VideoFailure({ onRetry }: { onRetry: () => void }) {
   useEffect(() => onlineManager.subscribe((isOnline) => isOnline && onRetry()), [onRetry]);
 
   return (
-    <View pointerEvents="box-none" className="absolute inset-0 items-center justify-center px-16">
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-0 bottom-1/4 top-10 items-center justify-center px-16"
+    >
       <View className="items-center gap-2 rounded-3xl bg-black/70 px-5 py-4">
         <Text weight="medium" color="on-navy" align="center">
           {t('feed.video.failed')}

@@ -4,7 +4,7 @@ export const feed = {
   likeCount_other: '{{count, number}} likes',
   photoPosition: 'Photo {{position, number}} of {{total, number}}',
   video: {
-    failed: "The video couldn't be played",
+    failed: "The video didn't load",
     mute: 'Turn sound off',
     unmute: 'Turn sound on',
     position: 'Video position',
