@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
 import { useFormatters } from '@/hooks/useFormatters';
+import { getDisplayName } from '@/lib/displayName';
 import type { PublicProfile } from '@/types/api';
 
 export function AdvertiserCard({ profile }: { profile: PublicProfile }) {
@@ -33,15 +34,15 @@ export function AdvertiserCard({ profile }: { profile: PublicProfile }) {
           <Avatar name={profile.displayName} size="large" />
         </View>
         <UserText role="heading" variant="price" color="on-navy" align="start" className="flex-1">
-          {profile.displayName}
+          {getDisplayName(profile)}
         </UserText>
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {facts.map(({ icon, label, value }) => (
-          <View key={label} accessible className="flex-1 rounded-tile bg-white/10 px-3 py-2.5">
+          <View key={label} accessible className="grow rounded-tile bg-white/10 px-3 py-2.5">
             <View className="flex-row items-center gap-1.5">
               <Icon icon={icon} size={14} color="gold" />
-              <Text variant="caption" color="on-navy-muted" className="flex-1">
+              <Text variant="caption" color="on-navy-muted">
                 {label}
               </Text>
             </View>

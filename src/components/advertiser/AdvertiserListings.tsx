@@ -28,7 +28,6 @@ export function AdvertiserListings({ profile, query }: AdvertiserListingsProps) 
       title={t('advertiser.blocked.title')}
       hint={t('advertiser.blocked.hint')}
       action={{
-        variant: 'secondary',
         label: t('moderation.unblock.label'),
         isLoading: unblock.isPending,
         onPress: () => requireOnline(() => unblock.mutate(profile.id)),

@@ -10,6 +10,7 @@ import { useUnblockUser } from '@/hooks/useBlocks';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { requireOnline } from '@/lib/guards';
+import { getDisplayName } from '@/lib/displayName';
 import type { UserBlock } from '@/types/api';
 
 export function BlockedUserCard({ block: { user, createdAt } }: { block: UserBlock }) {
@@ -23,17 +24,17 @@ export function BlockedUserCard({ block: { user, createdAt } }: { block: UserBlo
       <Avatar name={user.displayName} />
       <View className="flex-1">
         <UserText variant="row" weight="semibold" align="start" numberOfLines={2}>
-          {user.displayName}
+          {getDisplayName(user)}
         </UserText>
         <Text variant="caption" color="muted">
-          {t('moderation.blockedUsers.since', { date: formatDate(createdAt) })}
+          {t('moderation.blockedUsers.since', { date: formatDate(createdAt, 'd MMM yyyy') })}
         </Text>
       </View>
       <Button
         variant="secondary"
         size="small"
         label={t('moderation.unblock.label')}
-        aria-label={t('moderation.unblock.namedLabel', { name: user.displayName })}
+        aria-label={t('moderation.unblock.namedLabel', { name: getDisplayName(user) })}
         // The list recycles this card, so its pending mutation may be for another user.
         isLoading={unblock.isPending && unblock.variables === user.id}
         isDimmed={!isOnline}

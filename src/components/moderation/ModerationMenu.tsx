@@ -16,6 +16,7 @@ import { useSignedInUser } from '@/hooks/useSignedInUser';
 import { requireOnline, requireSignIn } from '@/lib/guards';
 import { navigateBack } from '@/lib/navigation';
 import { isolateText } from '@/lib/textDirection';
+import { getDisplayName } from '@/lib/displayName';
 import type { PublicProfile } from '@/types/api';
 
 import { ReportSentSheet } from './ReportSentSheet';
@@ -104,7 +105,7 @@ export function ModerationMenu({ user, listingId, variant }: ModerationMenuProps
         {!isBlocked && <RowGroup>{blockRow}</RowGroup>}
       </ReportSentSheet>
       <ConfirmSheet
-        title={t('moderation.block.title', { name: isolateText(user.displayName) })}
+        title={t('moderation.block.title', { name: isolateText(getDisplayName(user)) })}
         message={t('moderation.block.message')}
         confirmLabel={t('moderation.block.confirm')}
         isOpen={openSheet === 'block'}

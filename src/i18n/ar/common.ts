@@ -15,6 +15,7 @@ export const common: ArabicTexts<typeof english> = {
   retry: 'إعادة المحاولة',
   signIn: 'تسجيل الدخول',
   loading: 'جارٍ التحميل',
+  unnamedUser: 'مستخدم لقطة',
   optional: 'اختياري',
   offline: 'لا يوجد اتصال بالإنترنت',
   offlineHint: 'سيظهر المحتوى فور عودة الاتصال.',

@@ -12,6 +12,7 @@ export const common = {
   retry: 'Retry',
   signIn: 'Sign in',
   loading: 'Loading',
+  unnamedUser: 'Laqta user',
   optional: 'Optional',
   offline: "You're offline",
   offlineHint: 'This will load as soon as your connection returns.',
