@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { countCalendarDays } from '@/lib/chat/threadMessages';
+import { getDisplayName } from '@/lib/displayName';
 import type { Conversation } from '@/types/api';
 
 import { useFormatters } from './useFormatters';
@@ -27,8 +28,7 @@ export function useChatFormatters(): ChatFormatters {
   }
 
   return {
-    formatPartyName: ({ displayName, isDeleted }) =>
-      isDeleted ? t('chat.deletedUser') : displayName || t('chat.unnamedUser'),
+    formatPartyName: (party) => (party.isDeleted ? t('chat.deletedUser') : getDisplayName(party)),
     formatMessageDay,
     formatLastMessageTime: (sentAt) =>
       countCalendarDays(sentAt, new Date()) > 0

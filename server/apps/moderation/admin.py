@@ -22,7 +22,11 @@ class AbuseReportAdmin(admin.ModelAdmin[AbuseReport]):
     # Open reports first, oldest first; then the most recently resolved.
     ordering = [F("resolved_at").desc(nulls_first=True), "created_at"]
     search_fields = ["reported_user__display_name", "reported_user__email", "reported_user__phone"]
-    readonly_fields = [field.name for field in AbuseReport._meta.fields]
+    readonly_fields = [
+        *(field.name for field in AbuseReport._meta.fields),
+        "get_listing_description",
+        "get_reported_messages",
+    ]
     actions = ["remove_listings", "suspend_users", "dismiss_reports"]
 
     def has_add_permission(self, request: HttpRequest) -> bool:
@@ -38,17 +42,25 @@ class AbuseReportAdmin(admin.ModelAdmin[AbuseReport]):
         label = f"{report.listing.get_type_display()} ({report.listing.status})"
         return format_html('<a href="/l/{}">{}</a>', report.listing.id, label)
 
+    @admin.display(description="Listing description")
+    def get_listing_description(self, report: AbuseReport) -> str:
+        return report.listing.description if report.listing else ""
+
+    @admin.display(description="Messages to the reporter, newest first")
+    def get_reported_messages(self, report: AbuseReport) -> str:
+        return "\n\n".join(message.text for message in report.list_reported_messages())
+
     @admin.action(description="Remove the reported listings", permissions=["change"])
     def remove_listings(self, request: HttpRequest, reports: QuerySet[AbuseReport]) -> None:
-        self.apply_service(request, reports, services.remove_reported_listing, "Listing removed")
+        self.apply_service(request, reports, services.remove_reported_listing, "listing removed")
 
     @admin.action(description="Suspend the reported users", permissions=["change"])
     def suspend_users(self, request: HttpRequest, reports: QuerySet[AbuseReport]) -> None:
-        self.apply_service(request, reports, services.suspend_reported_user, "User suspended")
+        self.apply_service(request, reports, services.suspend_reported_user, "user suspended")
 
     @admin.action(description="Dismiss the reports", permissions=["change"])
     def dismiss_reports(self, request: HttpRequest, reports: QuerySet[AbuseReport]) -> None:
-        self.apply_service(request, reports, services.dismiss_report, "Report dismissed")
+        self.apply_service(request, reports, services.dismiss_report, "dismissed")
 
     def apply_service(
         self,
@@ -61,7 +73,7 @@ class AbuseReportAdmin(admin.ModelAdmin[AbuseReport]):
             try:
                 service(report, cast(User, request.user))
             except ApiError as error:
-                self.message_user(request, f"Skipped “{report}”. {error.detail}", messages.WARNING)
+                self.message_user(request, f"{report}: skipped. {error.detail}", messages.WARNING)
             else:
                 self.log_change(request, report, outcome)
-                self.message_user(request, f"{outcome} for “{report}”.", messages.SUCCESS)
+                self.message_user(request, f"{report}: {outcome}.", messages.SUCCESS)

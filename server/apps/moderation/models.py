@@ -2,8 +2,11 @@ from django.db import models
 from django.utils import timezone
 
 from apps.accounts.models import User
+from apps.chat.models import Conversation, Message
 from apps.core.models import UUIDModel
 from apps.listings.models import Listing
+
+MAX_REPORTED_MESSAGE_COUNT = 20
 
 
 class AbuseReason(models.TextChoices):
@@ -47,4 +50,15 @@ class AbuseReport(UUIDModel):
         indexes = [models.Index(fields=["status", "created_at"], name="abuse_report_queue")]
 
     def __str__(self) -> str:
-        return f"{self.get_reason_display()} report {self.id.hex[:8]}"
+        return f"Report {self.id.hex[:8]}"
+
+    def list_reported_messages(self) -> list[Message]:
+        """Return what the user last sent the reporter. A listing report discloses no messages."""
+        if self.listing_id:
+            return []
+        messages = Message.objects.filter(
+            conversation__in=Conversation.objects.visible_to(self.reporter),
+            sender=self.reported_user,
+            sent_at__lte=self.created_at,
+        )
+        return list(messages.order_by("-sent_at")[:MAX_REPORTED_MESSAGE_COUNT])

@@ -1,6 +1,7 @@
 from collections.abc import Callable
 from functools import partial
 
+from dev.seeding.abuse_reports import seed_abuse_reports
 from dev.seeding.conversations import seed_conversations
 from dev.seeding.demo_data import DemoData
 from dev.seeding.engagement import seed_engagement
@@ -20,4 +21,5 @@ def list_steps(demo_data: DemoData) -> dict[str, Callable[[DemoData], None]]:
         "views and favourites": seed_engagement,
         "conversations": seed_conversations,
         "inspections": seed_inspections,
+        "abuse reports": seed_abuse_reports,
     }

@@ -13,7 +13,6 @@ export const chat: ArabicTexts<typeof english> = {
   },
   conversation: 'المحادثة',
   deletedUser: 'مستخدم محذوف',
-  unnamedUser: 'مستخدم لقطة',
   roles: { advertiser: 'المعلن', seeker: 'استفسار عن إعلانك' },
   ownListing: 'إعلانك',
   draft: 'مسودة:',

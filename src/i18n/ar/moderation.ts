@@ -5,7 +5,7 @@ export const moderation: ArabicTexts<typeof english> = {
   menu: 'إبلاغ أو حظر',
   report: {
     listing: { title: 'الإبلاغ عن الإعلان', hint: 'أخبرنا بالمشكلة في هذا الإعلان.' },
-    user: { title: 'الإبلاغ عن المستخدم', hint: 'أخبرنا بما بدر منه.' },
+    user: { title: 'الإبلاغ عن المستخدم', hint: 'سيطّلع فريقنا على آخر رسائله إليك.' },
     reasonHint: 'ما سبب البلاغ؟ لن يعرف الطرف الآخر من أبلغ.',
     reasons: {
       unavailable: 'العقار مباع أو مؤجَّر',

@@ -10,7 +10,6 @@ export const chat = {
   },
   conversation: 'Conversation',
   deletedUser: 'Deleted user',
-  unnamedUser: 'Laqta user',
   roles: { advertiser: 'Advertiser', seeker: 'Interested in your listing' },
   ownListing: 'Your listing',
   draft: 'Draft:',

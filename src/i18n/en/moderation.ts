@@ -2,7 +2,7 @@ export const moderation = {
   menu: 'Report or block',
   report: {
     listing: { title: 'Report listing', hint: 'Tell us what is wrong with it.' },
-    user: { title: 'Report user', hint: 'Tell us about their behaviour.' },
+    user: { title: 'Report user', hint: 'Our team will see their latest messages to you.' },
     reasonHint: "What's the problem? They won't know who reported it.",
     reasons: {
       unavailable: 'Already sold or rented',

@@ -2,6 +2,7 @@ import pytest
 from django.contrib.auth.models import Permission
 
 from apps.accounts.tests.factories import UserFactory
+from apps.chat.tests.factories import ConversationFactory, MessageFactory
 from apps.listings.tests.factories import ListingFactory
 from apps.moderation.models import AbuseReport
 from apps.moderation.tests.factories import AbuseReportFactory
@@ -39,6 +40,28 @@ def test_report_page_shows_notes_as_text(client):
     report = AbuseReportFactory(notes="<b>deposit</b>")
 
     assert "&lt;b&gt;deposit&lt;/b&gt;" in client.get(f"{QUEUE_PATH}{report.id}/change/").text
+
+
+def test_user_report_page_shows_only_earlier_messages_to_the_reporter(client, user):
+    conversation = MessageFactory(conversation__seeker=user, text="To the reporter").conversation
+    MessageFactory(conversation__seeker=user, text="To a third party")
+    report = AbuseReportFactory(reporter=conversation.advertiser, reported_user=user, listing=None)
+    MessageFactory(conversation=conversation, text="After the report")
+
+    html = client.get(f"{QUEUE_PATH}{report.id}/change/").text
+
+    assert "To the reporter" in html
+    assert "To a third party" not in html
+    assert "After the report" not in html
+
+
+def test_listing_report_discloses_no_messages():
+    conversation = ConversationFactory()
+    MessageFactory(conversation=conversation, sender=conversation.advertiser)
+
+    report = AbuseReportFactory(reporter=conversation.seeker, listing=conversation.listing)
+
+    assert report.list_reported_messages() == []
 
 
 def test_remove_action_removes_the_listing(client, moderator):
