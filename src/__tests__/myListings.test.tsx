@@ -1,8 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
+import { EMPTY_FORM_VALUES } from '@/lib/listing-form/values';
+import { saveDraft } from '@/store/useDraftStore';
 import { buildListing, buildPage, buildPhoto, buildUser } from '@/testing/builders';
 import { buildErrorResponse, mockRoute } from '@/testing/fakeApi';
+import { pressByRole } from '@/testing/pressByRole';
 import { renderApp } from '@/testing/renderApp';
 
 const user = buildUser();
@@ -23,10 +26,6 @@ async function renderMyListings(...listings) {
   return listHandler;
 }
 
-async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 it('asks a guest to sign in', async () => {
   await renderApp('/my-listings');
 
@@ -37,6 +36,14 @@ it('offers to add a property when there are no listings', async () => {
   await renderMyListings();
 
   expect(await screen.findByRole('button', { name: 'Add your property' })).toBeOnTheScreen();
+});
+
+it('lists a draft instead of the empty state', async () => {
+  saveDraft({ userId: user.id, listingId: 'draft', values: EMPTY_FORM_VALUES, editBaseline: null });
+  await renderMyListings();
+
+  expect(await screen.findByText('Draft')).toBeOnTheScreen();
+  expect(screen.queryByText('No listings yet')).toBeNull();
 });
 
 it('offers Retry instead of the empty state when the list fails to load', async () => {
@@ -52,7 +59,7 @@ it('opens Stats from the views and likes of a card', async () => {
   const listing = buildListing({ viewCount: 1204, likeCount: 1 });
   await renderMyListings(listing);
 
-  await pressControl('Stats, 1,204 views, 1 like', 'link');
+  await pressByRole('link', 'Stats, 1,204 views, 1 like');
 
   expect(screen).toHavePathname(`/listings/${listing.id}/stats`);
 });
@@ -60,7 +67,7 @@ it('opens Stats from the views and likes of a card', async () => {
 it('filters by status', async () => {
   await renderMyListings(buildListing(), buildListing({ type: 'shop', status: 'paused' }));
 
-  await pressControl('Paused (1)', 'radio');
+  await pressByRole('radio', 'Paused (1)');
 
   expect(await screen.findByText('Shop for sale in Al Narjis')).toBeOnTheScreen();
   expect(screen.queryByText(TITLE)).toBeNull();
@@ -77,7 +84,7 @@ it.each([
   });
   const listHandler = await renderMyListings(listing);
 
-  await pressControl(action);
+  await pressByRole('button', action);
 
   expect(await screen.findByRole('button', { name: nextAction })).toBeOnTheScreen();
   expect(patchHandler.mock.calls[0][0].body).toEqual({ status: nextStatus });
@@ -88,9 +95,9 @@ it('removes a paused listing from the Active filter', async () => {
   const listing = buildListing();
   mockRoute(`PATCH /listings/${listing.id}`, { ...listing, status: 'paused' });
   await renderMyListings(listing);
-  await pressControl('Active (1)', 'radio');
+  await pressByRole('radio', 'Active (1)');
 
-  await pressControl('Pause');
+  await pressByRole('button', 'Pause');
 
   expect(await screen.findByText('No active listings')).toBeOnTheScreen();
 });
@@ -100,7 +107,7 @@ it('asks for an edit when a field rule blocks Resume', async () => {
   mockRoute(`PATCH /listings/${listing.id}`, buildErrorResponse(422, 'validation_error'));
   await renderMyListings(listing);
 
-  await pressControl('Resume');
+  await pressByRole('button', 'Resume');
 
   expect(await screen.findByText(/before you resume it/)).toBeOnTheScreen();
 });
@@ -112,7 +119,7 @@ it('sends no Pause request while offline', async () => {
   await screen.findByText(TITLE);
   act(() => onlineManager.setOnline(false));
 
-  await pressControl('Pause');
+  await pressByRole('button', 'Pause');
   await act(() => jest.advanceTimersByTimeAsync(0));
 
   expect(patchHandler).not.toHaveBeenCalled();
@@ -123,8 +130,8 @@ describe('Delete', () => {
     const listing = buildListing();
     mockRoute(`DELETE /listings/${listing.id}`, response);
     await renderMyListings(listing);
-    await pressControl('Delete');
-    await pressControl('Delete listing');
+    await pressByRole('button', 'Delete');
+    await pressByRole('button', 'Delete listing');
   }
 
   it.each([

@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { buildOwnedListingsKey } from '@/lib/ownedListingCache';
+import { buildOwnedListingsKey, OWNER_TOTALS_KEY } from '@/lib/ownedListingCache';
 import { createCursorOptions, type PagedQueryResult } from '@/lib/pagination';
 import { fetchListingStats, fetchOwnedListings, fetchOwnerTotals } from '@/services/ownedListings';
 import type { Listing, Schemas } from '@/types/api';
@@ -18,7 +18,7 @@ export function useOwnedListings(status?: Listing['status']): PagedQueryResult<L
 
 export function useOwnerTotals(): UseQueryResult<Schemas['OwnerTotals']> {
   return useQuery({
-    queryKey: ['listings', 'ownerTotals'],
+    queryKey: OWNER_TOTALS_KEY,
     queryFn: fetchOwnerTotals,
     ...COUNTER_OPTIONS,
   });

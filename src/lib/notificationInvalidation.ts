@@ -4,15 +4,13 @@ import type { PushNotification } from '@/types/api';
 
 import { CHAT_KEYS } from './chat/queryKeys';
 import { INSPECTION_KEYS } from './inspectionCache';
+import { OWNED_LISTINGS_KEY, OWNER_TOTALS_KEY } from './ownedListingCache';
 import { cancelScheduledRefetches, scheduleRefetch } from './scheduleRefetch';
 import { subscribeToFrames } from './socket/appSocket';
 import { combineSubscriptions, type Unsubscribe } from './subscriptions';
 
 /** Feeds are left out: refetching one would move the card that is playing. */
-const OWN_LISTING_KEYS = [
-  ['listings', 'own'],
-  ['listings', 'detail'],
-];
+const OWN_LISTING_KEYS = [OWNED_LISTINGS_KEY, OWNER_TOTALS_KEY, ['listings', 'detail']];
 
 const STALE_KEYS_BY_KIND: Record<PushNotification['kind'], QueryKey[]> = {
   message: [CHAT_KEYS.summaries, CHAT_KEYS.messages, CHAT_KEYS.details],

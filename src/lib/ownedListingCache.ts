@@ -5,7 +5,8 @@ import type { Listing, Page } from '@/types/api';
 import { updateCachedListing } from './listingCache';
 import { queryClient } from './queryClient';
 
-const OWNED_LISTINGS_KEY = ['listings', 'owned'];
+export const OWNED_LISTINGS_KEY = ['listings', 'owned'];
+export const OWNER_TOTALS_KEY = ['listings', 'ownerTotals'];
 
 export function buildOwnedListingsKey(status: Listing['status'] | undefined): unknown[] {
   return [...OWNED_LISTINGS_KEY, status];

@@ -81,8 +81,6 @@ class Listing(UUIDModel):
 
     # Replaced for each viewer by ListingQuerySet.with_is_favourite.
     is_favourite = False
-    # Set on Nearby results only.
-    distance_km: float
 
     class Meta:
         indexes = [

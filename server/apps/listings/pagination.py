@@ -1,4 +1,5 @@
 from typing import Any
+from uuid import UUID
 
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -6,9 +7,9 @@ from rest_framework.response import Response
 from apps.accounts.authentication import get_optional_user
 from apps.core.pagination import Keyset, KeysetPagination
 from apps.geo.serializers import CoordinatesSerializer
-from apps.listings.geometry import Position
+from apps.listings.geometry import Position, build_distance_expression
 from apps.listings.models import Listing
-from apps.listings.nearby import filter_within_radius, select_radius_km
+from apps.listings.nearby import filter_nearest, select_radius_km
 from apps.listings.querysets import ListingQuerySet
 
 LISTING_PAGE_SIZE = 10
@@ -21,12 +22,13 @@ class ListingPagination(KeysetPagination):
     page_size = LISTING_PAGE_SIZE
 
     def paginate_queryset(self, queryset: Any, request: Request, view: Any = None) -> list[Any]:
-        keys = self.paginate_keys(queryset, request)
-        return Listing.objects.fetch_in_order([key.id for key in keys], get_optional_user(request))
+        listing_ids = self.paginate_ids(queryset, request)
+        return Listing.objects.fetch_in_order(listing_ids, get_optional_user(request))
 
-    def paginate_keys(self, listings: ListingQuerySet, request: Request) -> list[Any]:
+    def paginate_ids(self, listings: ListingQuerySet, request: Request) -> list[UUID]:
         keys = listings.values_list(*Keyset(listings).field_names, named=True)
-        return super().paginate_queryset(keys, request)
+        page = super().paginate_queryset(keys, request)
+        return [key.id for key in page]
 
 
 class FavouritePagination(KeysetPagination):
@@ -43,28 +45,22 @@ class NearbyPagination(ListingPagination):
     """Pages by distance from the request's lat and lng, and reports the radius that it used."""
 
     radius_km: int
-    distance_km_by_id: dict[Any, float]
 
     def paginate_queryset(self, queryset: Any, request: Request, view: Any = None) -> list[Any]:
-        page = super().paginate_queryset(queryset, request)
-        for listing in page:
-            listing.distance_km = self.distance_km_by_id[listing.id]
-        return page
-
-    def paginate_keys(self, listings: ListingQuerySet, request: Request) -> list[Any]:
         coordinates = CoordinatesSerializer(data=request.query_params)
         coordinates.is_valid(raise_exception=True)
         origin = Position(**coordinates.validated_data)
-        self.radius_km = select_radius_km(listings, origin)
+        self.radius_km = select_radius_km(queryset, origin)
 
         # In a dense area a small circle fills the page, and few rows need their distance sorted.
         for probe_radius_km in (*PROBE_RADII_KM, self.radius_km):
-            matches = filter_within_radius(listings, origin, probe_radius_km)
-            keys = super().paginate_keys(matches.order_by("distance_km", "id"), request)
+            listing_ids = self.paginate_ids(
+                filter_nearest(queryset, origin, probe_radius_km), request
+            )
             if self.next_cursor:
                 break
-        self.distance_km_by_id = {key.id: key.distance_km for key in keys}
-        return keys
+        listings = Listing.objects.annotate(distance_km=build_distance_expression(origin))
+        return listings.fetch_in_order(listing_ids, get_optional_user(request))
 
     def get_paginated_response(self, data: Any) -> Response:
         response = super().get_paginated_response(data)

@@ -9,6 +9,7 @@ export const errors: ArabicTexts<typeof english> = {
   authentication_failed: 'تم تسجيل خروجك. سجّل الدخول من جديد للمتابعة.',
   permission_denied: 'ليست لديك صلاحية لهذا الإجراء.',
   not_found: 'لم يعد متاحاً',
+  area_not_covered: 'هذه المنطقة غير مشمولة بالخدمة بعد',
   throttled: 'محاولات كثيرة. حاول مرة أخرى لاحقاً.',
   inspection_already_open: 'لديك طلب فحص مفتوح لهذا العقار.',
   inspection_not_for_sale: 'الفحص متاح للعقارات المعروضة للبيع فقط.',

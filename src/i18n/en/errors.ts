@@ -7,6 +7,7 @@ export const errors = {
   authentication_failed: "You've been signed out. Sign in again to continue.",
   permission_denied: "You don't have permission to do that.",
   not_found: 'No longer available',
+  area_not_covered: "This area isn't covered yet",
   throttled: 'Too many attempts. Please try again later.',
   inspection_already_open: 'You already have an open request for this property.',
   inspection_not_for_sale: 'Inspections are only for properties that are for sale.',

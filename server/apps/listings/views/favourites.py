@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from django.shortcuts import get_object_or_404
@@ -15,7 +16,7 @@ from apps.listings.pagination import FavouritePagination
 from apps.listings.serializers.listing import FavouriteListingSerializer, ListingSerializer
 
 
-class FavouriteListView(GenericAPIView[Listing]):
+class FavouriteListView(GenericAPIView[Any]):
     serializer_class = FavouriteListingSerializer
     pagination_class = FavouritePagination
     filter_backends = []
