@@ -33,6 +33,6 @@ class InspectionFilterSet(django_filters.FilterSet):  # type: ignore[misc]
             queryset = queryset.filter(requester=user)
         elif not user.is_coordinator:
             raise PermissionDenied("scope=all requires role coordinator.")
-        queryset = super().filter_queryset(queryset)
+        inspections: InspectionRequestQuerySet = super().filter_queryset(queryset)
         status = self.form.cleaned_data["status"]
-        return queryset.order_by(*ORDERING_BY_STATUS.get(status, DEFAULT_ORDERING))
+        return inspections.order_by(*ORDERING_BY_STATUS.get(status, DEFAULT_ORDERING))
