@@ -16,7 +16,8 @@ export interface FormMedia {
   items: MediaItem[];
   photos: MediaItem[];
   video: MediaItem | undefined;
-  error: string | undefined;
+  photoError: string | undefined;
+  videoError: string | undefined;
   photoPicker: MediaPicker;
   videoPicker: MediaPicker;
   movePhoto: (mediaId: string, index: number) => void;
@@ -29,8 +30,8 @@ export function useFormMedia(
   serverMedia: readonly Media[],
 ): FormMedia {
   const { getValues, setValue } = useFormContext<ListingFormValues>();
-  const { value: photoIds, error } = useListingField('photoIds');
-  const { value: videoId } = useListingField('videoId');
+  const { value: photoIds, error: photoError } = useListingField('photoIds');
+  const { value: videoId, error: videoError } = useListingField('videoId');
   const mediaIds = getMediaIds({ photoIds, videoId });
   const items = useMediaItems(mediaIds, serverMedia);
   const getOtherPhotoIds = (mediaId: string): string[] =>
@@ -64,5 +65,5 @@ export function useFormMedia(
 
   const photos = items.filter(({ kind }) => kind === 'photo');
   const video = items.find(({ kind }) => kind === 'video');
-  return { items, photos, video, error, photoPicker, videoPicker, movePhoto, removeMedia };
+  return { items, photos, video, photoError, videoError, photoPicker, videoPicker, movePhoto, removeMedia };
 }

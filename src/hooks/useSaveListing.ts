@@ -1,3 +1,4 @@
+import { useAdapters } from '@/adapters/AdaptersContext';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import * as Haptics from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
@@ -38,6 +39,7 @@ export function useSaveListing(
 ): ListingSaver {
   const { listingId, editBaseline } = draft;
   const { t } = useTranslation();
+  const { pushGateway } = useAdapters();
   const queryClient = useQueryClient();
   const mutation = useMutation({
     mutationFn: saveListing,
@@ -58,6 +60,7 @@ export function useSaveListing(
     const message = t(`listingForm.review.${editBaseline ? 'saved' : publishedKey}`);
     showToast({ message, tone: 'success' });
     void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+    void pushGateway.requestPermission();
   }
 
   function showFieldErrors(errors: FormFieldError[]): void {
@@ -67,9 +70,10 @@ export function useSaveListing(
 
   function saveFields(fields: ListingFields, ignoresConflict?: boolean): void {
     Keyboard.dismiss();
-    const uploads = findUploads(({ id }) => fields.mediaIds.includes(id));
-    if (uploads.some(({ status }) => status === 'failed')) {
-      showFieldErrors([{ name: 'photoIds', message: 'uploadFailed' }]);
+    const [failedUpload] = findUploads(({ id, status }) => status === 'failed' && fields.mediaIds.includes(id));
+    if (failedUpload) {
+      const name = failedUpload.kind === 'video' ? 'videoId' : 'photoIds';
+      showFieldErrors([{ name, message: 'uploadFailed' }]);
     } else {
       mutation.mutate({ listingId, fields, editBaseline, ignoresConflict });
     }

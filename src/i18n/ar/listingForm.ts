@@ -31,7 +31,7 @@ export const listingForm: ArabicTexts<typeof english> = {
     title: 'المساحة والغرف',
     increase: 'زيادة {{label}}',
     decrease: 'إنقاص {{label}}',
-    descriptionPlaceholder: 'عمر العقار، التشطيب، الواجهة، عرض الشارع، الخدمات القريبة…',
+    descriptionPlaceholder: 'عمر العقار، التشطيب، الواجهة، عرض الشارع، والخدمات القريبة',
     characterCount: '{{value, number}} من {{total, number}}',
   },
   media: {

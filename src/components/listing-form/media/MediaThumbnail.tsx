@@ -1,3 +1,4 @@
+import Video from 'lucide-react-native/icons/video';
 import { clsx } from 'clsx';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
@@ -24,7 +25,8 @@ export function MediaThumbnail({ item, className }: { item: MediaItem; className
           item.status === 'ready' ? 'bg-navy/0' : pendingClassName,
         )}
       >
-        <StatusIndicator item={item} />
+{item.kind === 'video' && !item.thumbUrl && <Icon icon={Video} size={16} color="gold" />}
+<StatusIndicator item={item} />
       </View>
     </View>
   );

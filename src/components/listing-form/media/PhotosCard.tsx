@@ -1,3 +1,4 @@
+import { FailedUploads } from './FailedUploads';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -66,7 +67,8 @@ export function PhotosCard({ media }: { media: FormMedia }) {
         addButton
       )}
       <FieldError message={photoPicker.refusalMessage} />
-      <FieldError message={media.error} />
+      <FieldError message={media.photoError} />
+<FailedUploads items={photos} onRemove={removeMedia} />
       {selectedId && (
         <PhotoSheet photoId={selectedId} media={media} onClose={() => setSelectedId(null)} />
       )}

@@ -1,3 +1,4 @@
+import { FailedUploads } from './FailedUploads';
 import Trash from 'lucide-react-native/icons/trash';
 import Video from 'lucide-react-native/icons/video';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +24,7 @@ const STATUS_COLORS = {
   failed: 'danger',
 } as const;
 
-export function VideoCard({ media: { video, videoPicker, removeMedia } }: { media: FormMedia }) {
+export function VideoCard({ media: { video, videoError, videoPicker, removeMedia } }: { media: FormMedia }) {
   const { t } = useTranslation();
 
   return (
@@ -40,7 +41,9 @@ export function VideoCard({ media: { video, videoPicker, removeMedia } }: { medi
         />
       )}
       <FieldError message={videoPicker.refusalMessage} />
-    </Card>
+<FieldError message={videoError} />
+{video && <FailedUploads items={[video]} onRemove={removeMedia} />}
+</Card>
   );
 }
 

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -38,7 +40,7 @@ export function BasicsStep({ listingId, isEditing, actions }: StepProps) {
           value={purpose.value}
           onChange={purpose.onChange}
         />
-        {isRent && (
+        {isRent && (<View className="gap-1.5"><Text aria-hidden variant="chip" color="muted">{t('listingForm.basics.rentPeriod')}</Text>
           <SegmentedControl
             label={t('listingForm.basics.rentPeriod')}
             options={RENT_PERIODS.map((value) => ({
@@ -47,8 +49,7 @@ export function BasicsStep({ listingId, isEditing, actions }: StepProps) {
             }))}
             value={rentPeriod.value}
             onChange={rentPeriod.onChange}
-          />
-        )}
+          /></View>)}
         <IntegerField
           name="priceSar"
           label={t(`listingForm.basics.${isRent ? rentPeriod.value : 'sale'}Price`)}

@@ -46,7 +46,8 @@ export function ContactStep({ actions }: StepProps) {
         <TextField
           label={t('listing.fields.adLicenseNumber')}
           hint={t('listingForm.contact.licenseHint')}
-          keyboardType="numbers-and-punctuation"
+placeholder={t('common.optional')}
+ keyboardType="numbers-and-punctuation"
           autoCapitalize="characters"
           autoCorrect={false}
           onChangeText={setLicenseNumber}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useFormMedia } from '@/hooks/useFormMedia';
 
-import { FailedUploads } from '../media/FailedUploads';
 import { PendingUploadsCard } from '../media/PendingUploadsCard';
 import { PhotosCard } from '../media/PhotosCard';
 import { VideoCard } from '../media/VideoCard';
@@ -15,7 +14,6 @@ export function MediaStep({ userId, listingId, serverMedia, actions }: StepProps
 
   return (
     <ScrollBody actions={actions}>
-      <FailedUploads items={media.items} onRemove={media.removeMedia} />
       <PhotosCard media={media} />
       <VideoCard media={media} />
       <PendingUploadsCard items={media.items} hint={t('listingForm.media.backgroundHint')} />

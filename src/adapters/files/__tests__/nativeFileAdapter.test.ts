@@ -1,0 +1,54 @@
+import { File, Paths } from 'expo-file-system';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+import { nativeFileAdapter as files } from '../nativeFileAdapter';
+
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchImageLibraryAsync: jest.fn(),
+}));
+
+function createCachedFile() {
+  const file = new File(Paths.cache, `${crypto.randomUUID()}.mov`);
+  file.write(Uint8Array.of(1, 2, 3, 4, 5));
+  return file;
+}
+
+it('moves a picked file out of the cache and keeps its extension', async () => {
+  const cachedFile = createCachedFile();
+
+  const fileName = await files.persistFile(cachedFile.uri);
+
+  expect(cachedFile.exists).toBe(false);
+  expect(await files.getFileUri(fileName)).toMatch(/\/document\/uploads\/[\w-]+\.mov$/);
+});
+
+it.each([
+  [0, [1, 2, 3]],
+  [3, [4, 5]],
+])('reads only the chunk at offset %i', async (offset, expectedBytes) => {
+  const fileName = await files.persistFile(createCachedFile().uri);
+
+  expect([...new Uint8Array(await files.readChunk(fileName, offset, 3))]).toEqual(expectedBytes);
+});
+
+it('deletes a stored file, and ignores a repeated deletion', async () => {
+  const fileName = await files.persistFile(createCachedFile().uri);
+
+  await files.deleteFile(fileName);
+  await files.deleteFile(fileName);
+
+  expect(new File(await files.getFileUri(fileName)).exists).toBe(false);
+});
+
+it('reports the duration of a picked video in seconds', async () => {
+  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'tour.mov', duration: 61_500 }] });
+
+  expect(await files.pickMedia('video', 1)).toMatchObject([{ durationSeconds: 61.5 }]);
+});
+
+it('reports a cancelled picker as an empty selection', async () => {
+  launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await files.pickMedia('photo', 15)).toEqual([]);
+});
