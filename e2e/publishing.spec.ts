@@ -3,12 +3,31 @@ import { statSync } from 'node:fs';
 
 import type { Locator, Page } from '@playwright/test';
 
-import { API_URL, createListing, createUser, expect, fetchListing, PHOTO_PATH, test, VIDEO_PATH } from './support';
+import {
+  API_URL,
+  createListing,
+  createUser,
+  expect,
+  fetchListing,
+  PHOTO_PATH,
+  test,
+  VIDEO_PATH,
+} from './support';
 
 function generateVideo(durationSeconds: number): string {
   const outputPath = test.info().outputPath('tour.mp4');
   const source = `testsrc2=size=360x640:rate=15:duration=${durationSeconds}`;
-  execFileSync('ffmpeg', ['-v', 'error', '-f', 'lavfi', '-i', source, '-preset', 'ultrafast', outputPath]);
+  execFileSync('ffmpeg', [
+    '-v',
+    'error',
+    '-f',
+    'lavfi',
+    '-i',
+    source,
+    '-preset',
+    'ultrafast',
+    outputPath,
+  ]);
   return outputPath;
 }
 
@@ -45,7 +64,9 @@ async function dragPointer(page: Page, from: Locator, offsetX: number): Promise<
   await page.mouse.up();
 }
 
-test('acceptance check 2: a published listing is processing, then active and in the feed', async ({ openApp }) => {
+test('acceptance 2: a published listing is processing, then active and in the feed', async ({
+  openApp,
+}) => {
   test.slow();
   const page = await openApp({ user: await createUser() });
   await pressButton(page, 'Add your property');
@@ -63,16 +84,15 @@ test('acceptance check 2: a published listing is processing, then active and in 
   await pressButton(page, 'Next');
 
   await pressButton(page, 'Publish');
-  const listingCard = page.getByTestId('owned-listing');
-  await expect(listingCard.getByText('Processing', { exact: true })).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Processing (1)' })).toBeVisible();
   await page.unroute('**/chunks?*');
 
-  await expect(listingCard.getByText('Active', { exact: true })).toBeVisible({ timeout: 120_000 });
+  await expect(page.getByRole('radio', { name: 'Active (1)' })).toBeVisible({ timeout: 120_000 });
   await page.goBack();
   await expect(page.getByTestId('feed-page').getByText('SAR 850,000')).toBeVisible();
 });
 
-test('acceptance check 3: a pin outside every enabled city blocks publishing', async ({ openApp }) => {
+test('acceptance 3: a pin outside every enabled city blocks publishing', async ({ openApp }) => {
   const jeddah = { latitude: 21.54, longitude: 39.17 };
   const page = await openApp({
     user: await createUser(),
@@ -91,7 +111,9 @@ test('acceptance check 3: a pin outside every enabled city blocks publishing', a
   await expect(page.getByRole('button', { name: 'Publish' })).toBeHidden();
 });
 
-test('an interrupted upload resumes after a reload without resending bytes', async ({ openApp }) => {
+test('an interrupted upload resumes after a reload without resending bytes', async ({
+  openApp,
+}) => {
   test.slow();
   const page = await openApp({ user: await createUser(), path: '/listings/new' });
   await fillUntilMediaStep(page);

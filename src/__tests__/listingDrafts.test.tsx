@@ -7,7 +7,8 @@ import { useDraftStore } from '@/store/useDraftStore';
 import { buildUser } from '@/testing/builders';
 import { buildErrorResponse, mockRoute } from '@/testing/fakeApi';
 import { mockMediaApi } from '@/testing/fakeMediaApi';
-import { advanceTime, pressControl, renderDraft } from '@/testing/listingForm';
+import { advanceTime, renderDraft } from '@/testing/listingForm';
+import { pressByRole } from '@/testing/pressByRole';
 import { renderApp } from '@/testing/renderApp';
 
 beforeEach(() => {
@@ -41,7 +42,7 @@ it.each([
   const { files } = await renderDraft({ step: 'media' });
   await act(async () => router.back());
 
-  await pressControl(answer);
+  await pressByRole('button', answer);
 
   expect(screen).toHavePathname('/');
   expect(useDraftStore.getState().drafts).toHaveLength(expectedCount);
@@ -54,7 +55,7 @@ it.each([
 ])('resumes a draft at its step from %s', async (path, buttonName) => {
   await renderDraft({ path, step: 'details' });
 
-  await pressControl(buttonName);
+  await pressByRole('button', buttonName);
 
   expect(screen.getByLabelText('Area')).toHaveDisplayValue('140');
 });
@@ -62,8 +63,8 @@ it.each([
 it('deletes a draft from My listings after a confirmation', async () => {
   await renderDraft({ path: '/my-listings' });
 
-  await pressControl('Delete draft');
-  await pressControl('Delete');
+  await pressByRole('button', 'Delete draft');
+  await pressByRole('button', 'Delete');
 
   expect(useDraftStore.getState().drafts).toEqual([]);
 });
@@ -71,7 +72,7 @@ it('deletes a draft from My listings after a confirmation', async () => {
 it('restores the form when its user signs in again after a 401', async () => {
   const { user } = await renderDraft();
   mockRoute('POST /listings', buildErrorResponse(401, 'authentication_failed'));
-  await pressControl('Publish');
+  await pressByRole('button', 'Publish');
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 
   await act(async () => startSession('new-token', user));

@@ -5,7 +5,8 @@ import { buildUser } from '@/testing/builders';
 import { buildErrorResponse, mockRoute } from '@/testing/fakeApi';
 import { getFakeMapProps, moveFakeMap } from '@/testing/fakeMap';
 import { mockMediaApi } from '@/testing/fakeMediaApi';
-import { pressControl, renderDraft } from '@/testing/listingForm';
+import { renderDraft } from '@/testing/listingForm';
+import { pressByRole } from '@/testing/pressByRole';
 import { renderApp } from '@/testing/renderApp';
 
 beforeEach(() => {
@@ -29,7 +30,7 @@ it('asks a guest to sign in', async () => {
 it('stays on a step that has errors, and shows them', async () => {
   await renderApp('/listings/new', { user: buildUser() });
 
-  await pressControl('Next');
+  await pressByRole('button', 'Next');
 
   expect(screen.getByText('Choose the property type.')).toBeOnTheScreen();
   expect(screen.getByText('Enter the price.')).toBeOnTheScreen();
@@ -37,12 +38,12 @@ it('stays on a step that has errors, and shows them', async () => {
 
 it('keeps the input when going back', async () => {
   await renderApp('/listings/new', { user: buildUser() });
-  await pressControl('Villa', 'radio');
+  await pressByRole('radio', 'Villa');
   fireEvent.changeText(screen.getByLabelText('Sale price'), '2000000');
-  await pressControl('Next');
+  await pressByRole('button', 'Next');
   expectCurrentStep('Details');
 
-  await pressControl('Basics', 'tab');
+  await pressByRole('tab', 'Basics');
 
   expect(screen.getByLabelText('Sale price')).toHaveDisplayValue('2000000');
 });
@@ -50,7 +51,7 @@ it('keeps the input when going back', async () => {
 it('stops a jump ahead at the first incomplete step', async () => {
   await renderDraft({ step: 'basics', uploads: [] });
 
-  await pressControl('Review', 'tab');
+  await pressByRole('tab', 'Review');
 
   expectCurrentStep('Media');
 });
@@ -71,7 +72,7 @@ describe('media', () => {
     const { files } = await renderDraft({ step: 'media', uploads: [] });
     files.mockPickedMedia(video);
 
-    await pressControl('Add a video');
+    await pressByRole('button', 'Add a video');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
     expect(files.storedSizes.size).toBe(0);
@@ -81,7 +82,7 @@ describe('media', () => {
     const { files } = await renderDraft({ step: 'media' });
     files.mockPickedMedia(...Array(15).fill({}));
 
-    await pressControl('Add photos');
+    await pressByRole('button', 'Add photos');
 
     expect(await screen.findByText('A listing holds up to 15 photos.')).toBeOnTheScreen();
     expect(getDraftValues().photoIds).toHaveLength(15);
@@ -90,8 +91,8 @@ describe('media', () => {
   it('moves a photo to the cover position', async () => {
     const { photoIds } = await renderDraft({ step: 'media', uploads: [{}, {}, {}] });
 
-    await pressControl(/^Photo 3:/);
-    await pressControl('Make it the cover');
+    await pressByRole('button', /^Photo 3:/);
+    await pressByRole('button', 'Make it the cover');
 
     expect(getDraftValues().photoIds).toEqual([photoIds[2], photoIds[0], photoIds[1]]);
   });
@@ -99,7 +100,7 @@ describe('media', () => {
   it('deletes the local copy of a removed photo', async () => {
     const { files } = await renderDraft({ step: 'media' });
 
-    await pressControl('Remove Photo 1');
+    await pressByRole('button', 'Remove Photo 1');
 
     expect(files.storedSizes.size).toBe(0);
   });
@@ -121,7 +122,7 @@ describe('location', () => {
 
     await moveFakeMap({ lat: 21.5, lng: 39.2 });
     expect(await screen.findByText("This area isn't covered yet")).toBeOnTheScreen();
-    await pressControl('Next');
+    await pressByRole('button', 'Next');
 
     expectCurrentStep('Location');
   });
@@ -129,8 +130,8 @@ describe('location', () => {
   it('moves the map to another city and asks for a new pin', async () => {
     await renderDraft({ step: 'location' });
 
-    await pressControl('City: Riyadh');
-    await pressControl('Al Kharj', 'radio');
+    await pressByRole('button', 'City: Riyadh');
+    await pressByRole('radio', 'Al Kharj');
 
     expect(getFakeMapProps().camera.center.lng).toBeCloseTo(47.3);
     expect(getDraftValues()).toMatchObject({ cityId: 'al-kharj', districtId: null, pin: null });

@@ -6,7 +6,8 @@ import { useToastStore } from '@/store/useToastStore';
 import { buildListing, buildPage, buildPhoto, buildUser } from '@/testing/builders';
 import { buildErrorResponse, mockRoute, NETWORK_FAILURE } from '@/testing/fakeApi';
 import { mockMediaApi } from '@/testing/fakeMediaApi';
-import { advanceTime, pressControl, renderDraft } from '@/testing/listingForm';
+import { advanceTime, renderDraft } from '@/testing/listingForm';
+import { pressByRole } from '@/testing/pressByRole';
 import { renderApp } from '@/testing/renderApp';
 
 let api;
@@ -23,16 +24,18 @@ describe('publishing', () => {
     api.onChunk.mockReturnValue(new Promise(() => {}));
     const { photoIds, videoId } = await renderDraft({ uploads: [{}, {}, { kind: 'video' }] });
 
-    await pressControl('Publish');
+    await pressByRole('button', 'Publish');
 
-    expect(getBodies(api.createListing)).toMatchObject([{ priceSar: 850_000, mediaIds: [...photoIds, videoId] }]);
+    expect(getBodies(api.createListing)).toMatchObject([
+      { priceSar: 850_000, mediaIds: [...photoIds, videoId] },
+    ]);
     expect(screen).toHavePathname('/my-listings');
   });
 
   it('deletes the draft', async () => {
     await renderDraft();
 
-    await pressControl('Publish');
+    await pressByRole('button', 'Publish');
 
     expect(useDraftStore.getState().drafts).toEqual([]);
   });
@@ -41,8 +44,8 @@ describe('publishing', () => {
     const { listingId } = await renderDraft();
     api.createListing.mockReturnValueOnce(NETWORK_FAILURE);
 
-    await pressControl('Publish');
-    await pressControl('Publish');
+    await pressByRole('button', 'Publish');
+    await pressByRole('button', 'Publish');
 
     expect(getBodies(api.createListing)).toMatchObject([{ id: listingId }, { id: listingId }]);
   });
@@ -51,7 +54,7 @@ describe('publishing', () => {
     onlineManager.setOnline(false);
     await renderDraft();
 
-    await pressControl('Publish');
+    await pressByRole('button', 'Publish');
 
     expect(useToastStore.getState().toast.message).toBe("You're offline");
     expect(api.createListing).not.toHaveBeenCalled();
@@ -62,7 +65,7 @@ describe('publishing', () => {
     api.updateAllMedia({ state: 'failed', errorCode: 'unreadable_file' });
     await advanceTime(3_000);
 
-    await pressControl('Publish');
+    await pressByRole('button', 'Publish');
 
     expect(screen.getByText('Retry or remove the file that failed.')).toBeOnTheScreen();
   });
@@ -75,7 +78,7 @@ describe('publishing', () => {
     await renderDraft();
     api.createListing.mockReturnValue(buildErrorResponse(422, code, { fields }));
 
-    await pressControl('Publish');
+    await pressByRole('button', 'Publish');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
@@ -89,7 +92,7 @@ describe('editing', () => {
     mockRoute(`GET /listings/${listing.id}`, listing);
     await renderApp(`/listings/${listing.id}/edit`, { user });
     fireEvent.changeText(await screen.findByLabelText('Sale price'), '1,900,000');
-    await pressControl('Save');
+    await pressByRole('button', 'Save');
   }
 
   it('sends only the changed fields, with the version that it started from', async () => {
@@ -97,7 +100,9 @@ describe('editing', () => {
 
     await savePrice();
 
-    expect(getBodies(updateListing)).toEqual([{ priceSar: 1_900_000, expectedUpdatedAt: listing.updatedAt }]);
+    expect(getBodies(updateListing)).toEqual([
+      { priceSar: 1_900_000, expectedUpdatedAt: listing.updatedAt },
+    ]);
   });
 
   it('saves over a newer version only after a confirmation', async () => {
@@ -105,7 +110,7 @@ describe('editing', () => {
     updateListing.mockReturnValueOnce(buildErrorResponse(409, 'listing_modified'));
     await savePrice();
 
-    await pressControl('Save my changes');
+    await pressByRole('button', 'Save my changes');
 
     expect(getBodies(updateListing)[1]).toEqual({ priceSar: 1_900_000 });
   });
@@ -124,7 +129,7 @@ describe('editing', () => {
     const updateListing = mockRoute(`PATCH /listings/${listing.id}`, listing);
     await renderApp('/my-listings', { user });
 
-    await pressControl('Remove Photo 2');
+    await pressByRole('button', 'Remove Photo 2');
 
     expect(getBodies(updateListing)).toMatchObject([{ mediaIds: [media[0].id] }]);
   });

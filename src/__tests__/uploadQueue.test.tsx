@@ -5,7 +5,8 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { MAX_CHUNK_BYTES } from '@/lib/uploads/transferUpload';
 import { buildErrorResponse, NETWORK_FAILURE } from '@/testing/fakeApi';
 import { mockMediaApi } from '@/testing/fakeMediaApi';
-import { advanceTime, pressControl, renderDraft } from '@/testing/listingForm';
+import { advanceTime, renderDraft } from '@/testing/listingForm';
+import { pressByRole } from '@/testing/pressByRole';
 
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
@@ -98,7 +99,7 @@ it('says why processing failed, and uploads again on Retry', async () => {
   api.updateAllMedia({ state: 'failed', errorCode: 'processing_failed' });
   expect(await screen.findByText("We couldn't prepare this file.")).toBeOnTheScreen();
 
-  await pressControl('Retry Photo 1');
+  await pressByRole('button', 'Retry Photo 1');
 
   expect(api.getChunks().map(({ offset }) => offset)).toEqual([0, 0]);
 });
@@ -126,7 +127,7 @@ it('deletes the local copy only once its media is ready and attached', async () 
   await advanceTime(POLL_AND_RETRY_MS);
   expect(files.storedSizes.size).toBe(1);
 
-  await pressControl('Publish');
+  await pressByRole('button', 'Publish');
   await advanceTime(POLL_AND_RETRY_MS);
 
   expect(files.storedSizes.size).toBe(0);
@@ -134,7 +135,7 @@ it('deletes the local copy only once its media is ready and attached', async () 
 
 it('deletes the local copy when the listing is deleted elsewhere', async () => {
   const { files } = await renderDraft();
-  await pressControl('Publish');
+  await pressByRole('button', 'Publish');
 
   api.mediaById.clear();
   await advanceTime(POLL_AND_RETRY_MS);

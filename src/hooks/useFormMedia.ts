@@ -65,5 +65,15 @@ export function useFormMedia(
 
   const photos = items.filter(({ kind }) => kind === 'photo');
   const video = items.find(({ kind }) => kind === 'video');
-  return { items, photos, video, photoError, videoError, photoPicker, videoPicker, movePhoto, removeMedia };
+  return {
+    items,
+    photos,
+    video,
+    photoError,
+    videoError,
+    photoPicker,
+    videoPicker,
+    movePhoto,
+    removeMedia,
+  };
 }

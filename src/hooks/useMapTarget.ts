@@ -2,13 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 
+import { DEFAULT_MAP_CAMERA } from '@/constants/map';
 import { countActiveFilters, type ListingFilter } from '@/lib/listingFilter';
 import { createPointBoundingBox, mergeBoundingBoxes, parseBoundingBox } from '@/lib/mapGeometry';
 import { fetchMapListings } from '@/services/discovery';
 import { useFilterStore } from '@/store/useFilterStore';
 import type { BoundingBox, MapRegion, MapTarget } from '@/types/geo';
 
-const RIYADH: MapTarget = { center: { lat: 24.74, lng: 46.7 }, zoom: 10 };
 const WORLD: MapRegion = { bbox: [-180, -90, 180, 90], zoom: 0 };
 
 interface MapTargetState {
@@ -28,7 +28,7 @@ async function fetchMatchesExtent(filter: ListingFilter): Promise<BoundingBox | 
 
 /** A filter set on another screen moves the map to its matches. One changed on the map does not. */
 export function useMapTarget(): MapTargetState {
-  const [target, setTarget] = useState(RIYADH);
+  const [target, setTarget] = useState(DEFAULT_MAP_CAMERA);
   const lastSeenFilter = useRef<ListingFilter>(null);
   const { mutate: fetchExtent } = useMutation({
     mutationFn: fetchMatchesExtent,

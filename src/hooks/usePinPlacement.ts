@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 
+import { DEFAULT_MAP_CAMERA } from '@/constants/map';
 import { hasErrorStatus } from '@/lib/apiError';
 import type { ListingFormValues } from '@/lib/listing-form/schema';
 import { parseBoundingBox } from '@/lib/mapGeometry';
@@ -9,8 +10,7 @@ import { resolveLocation } from '@/services/geo';
 import type { City, District } from '@/types/api';
 import type { Coordinates, MapTarget } from '@/types/geo';
 
-const STREET_ZOOM = 14;
-const DEFAULT_TARGET: MapTarget = { center: { lat: 24.7136, lng: 46.6753 }, zoom: 11 };
+const PIN_ZOOM = 13;
 
 export interface PinPlacement {
   mapTarget: MapTarget;
@@ -31,7 +31,7 @@ export function usePinPlacement(): PinPlacement {
   const { getValues, setValue, trigger } = useFormContext<ListingFormValues>();
   const [mapTarget, setMapTarget] = useState<MapTarget>(() => {
     const pin = getValues('pin');
-    return pin ? { center: pin, zoom: STREET_ZOOM } : DEFAULT_TARGET;
+    return pin ? { center: pin, zoom: PIN_ZOOM } : DEFAULT_MAP_CAMERA;
   });
   // Without an answer, the user chooses the city and district, and Publish checks them.
   const resolution = useMutation({
@@ -58,7 +58,7 @@ export function usePinPlacement(): PinPlacement {
   }
 
   function centerPin(position: Coordinates): void {
-    setMapTarget({ center: position, zoom: STREET_ZOOM });
+    setMapTarget({ center: position, zoom: PIN_ZOOM });
     placePin(position);
   }
 
@@ -71,7 +71,7 @@ export function usePinPlacement(): PinPlacement {
     resolution.reset();
     setValue('districtId', null);
     setValue('pin', null);
-    setMapTarget({ ...DEFAULT_TARGET, center: { lat, lng } });
+    setMapTarget({ ...DEFAULT_MAP_CAMERA, center: { lat, lng } });
   }
 
   function selectDistrict({ id, bbox }: District): void {

@@ -1,9 +1,9 @@
-import { useAdapters } from '@/adapters/AdaptersContext';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import * as Haptics from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { useAdapters } from '@/adapters/AdaptersContext';
 import { hasErrorStatus } from '@/lib/apiError';
 import { requireOnline } from '@/lib/guards';
 import { saveListing } from '@/lib/listing-form/saveListing';
@@ -70,7 +70,9 @@ export function useSaveListing(
 
   function saveFields(fields: ListingFields, ignoresConflict?: boolean): void {
     Keyboard.dismiss();
-    const [failedUpload] = findUploads(({ id, status }) => status === 'failed' && fields.mediaIds.includes(id));
+    const [failedUpload] = findUploads(
+      ({ id, status }) => status === 'failed' && fields.mediaIds.includes(id),
+    );
     if (failedUpload) {
       const name = failedUpload.kind === 'video' ? 'videoId' : 'photoIds';
       showFieldErrors([{ name, message: 'uploadFailed' }]);

@@ -1,7 +1,13 @@
 import { buildListing, buildPhoto } from './builders';
 import { buildErrorResponse, mockRoute } from './fakeApi';
 
-const EMPTY_UPLOAD = { state: 'uploading', receivedBytes: 0, errorCode: null, url: null, thumbUrl: null };
+const EMPTY_UPLOAD = {
+  state: 'uploading',
+  receivedBytes: 0,
+  errorCode: null,
+  url: null,
+  thumbUrl: null,
+};
 
 /** The media routes and `POST /listings`, on in-memory rows. */
 export function mockMediaApi() {
@@ -18,11 +24,15 @@ export function mockMediaApi() {
   function createMedia({ body }) {
     const mockMediaRoute = (route, respond) =>
       mockRoute(route, (request) =>
-        mediaById.has(body.id) ? respond(mediaById.get(body.id), request) : buildErrorResponse(404, 'not_found'),
+        mediaById.has(body.id)
+          ? respond(mediaById.get(body.id), request)
+          : buildErrorResponse(404, 'not_found'),
       );
     mockMediaRoute(`GET /media/${body.id}`, (media) => ({ ...media }));
     mockMediaRoute(`POST /media/${body.id}/chunks`, appendChunk);
-    mockMediaRoute(`POST /media/${body.id}/restart`, (media) => ({ ...Object.assign(media, EMPTY_UPLOAD) }));
+    mockMediaRoute(`POST /media/${body.id}/restart`, (media) => ({
+      ...Object.assign(media, EMPTY_UPLOAD),
+    }));
 
     if (!mediaById.has(body.id)) {
       mediaById.set(body.id, buildPhoto({ ...EMPTY_UPLOAD, listingId: null, ...body }));
@@ -32,7 +42,9 @@ export function mockMediaApi() {
 
   mockRoute('POST /media', createMedia);
   const createListing = mockRoute('POST /listings', ({ body }) => {
-    const media = body.mediaIds.map((id) => ({ ...Object.assign(mediaById.get(id), { listingId: body.id }) }));
+    const media = body.mediaIds.map((id) => ({
+      ...Object.assign(mediaById.get(id), { listingId: body.id }),
+    }));
     return buildListing({ ...body, status: 'processing', media });
   });
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
 import { EMPTY_FORM_VALUES } from '@/lib/listing-form/values';
 import { saveDraft } from '@/store/useDraftStore';
@@ -28,7 +28,12 @@ export function buildFormValues(overrides = {}) {
 }
 
 /** Launches the app with a stored draft and its queued uploads, as after a restart. */
-export async function renderDraft({ step = 'review', values = {}, uploads = [{}], path = undefined } = {}) {
+export async function renderDraft({
+  step = 'review',
+  values = {},
+  uploads = [{}],
+  path = undefined,
+} = {}) {
   const user = buildUser();
   const key = { userId: user.id, listingId: crypto.randomUUID() };
   const files = createFakeFileAdapter();
@@ -37,9 +42,15 @@ export async function renderDraft({ step = 'review', values = {}, uploads = [{}]
     files.storedSizes.set(upload.fileName, upload.sizeBytes);
     addUpload(upload);
   }
-  const getIds = (kind) => storedUploads.filter((upload) => upload.kind === kind).map(({ id }) => id);
+  const getIds = (kind) =>
+    storedUploads.filter((upload) => upload.kind === kind).map(({ id }) => id);
   const mediaValues = { photoIds: getIds('photo'), videoId: getIds('video')[0] ?? null };
-  saveDraft({ ...key, step, editBaseline: null, values: buildFormValues({ ...mediaValues, ...values }) });
+  saveDraft({
+    ...key,
+    step,
+    editBaseline: null,
+    values: buildFormValues({ ...mediaValues, ...values }),
+  });
 
   mockRoute('GET /me/listings', buildPage([]));
   mockRoute('GET /cities', [
@@ -75,9 +86,4 @@ function buildUpload(overrides) {
 
 export async function advanceTime(milliseconds = 0) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
-}
-
-export async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime();
 }

@@ -1,10 +1,10 @@
-import { useBlockedNavigation } from '@/hooks/useBlockedNavigation';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useBlockedNavigation } from '@/hooks/useBlockedNavigation';
 import { discardDraft } from '@/lib/localListingData';
 import { type DraftKey, isSameDraft, useDraftStore } from '@/store/useDraftStore';
 
@@ -17,11 +17,7 @@ export function LeaveGuard({ draftKey }: { draftKey: DraftKey }) {
   const { isBlocked, resumeNavigation, cancelNavigation } = useBlockedNavigation(hasDraft);
 
   return (
-    <Sheet
-      isOpen={isBlocked}
-      title={t('listingForm.draft.leaveTitle')}
-      onClose={cancelNavigation}
-    >
+    <Sheet isOpen={isBlocked} title={t('listingForm.draft.leaveTitle')} onClose={cancelNavigation}>
       <Text variant="row" weight="regular" color="muted">
         {t('listingForm.draft.leaveMessage')}
       </Text>

@@ -1,5 +1,6 @@
-import { useBlockedNavigation } from '@/hooks/useBlockedNavigation';
 import { useTranslation } from 'react-i18next';
+
+import { useBlockedNavigation } from '@/hooks/useBlockedNavigation';
 
 import { ConfirmSheet } from './ConfirmSheet';
 

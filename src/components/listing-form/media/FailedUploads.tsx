@@ -1,5 +1,5 @@
-import Trash from 'lucide-react-native/icons/trash';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -33,7 +33,8 @@ export function FailedUploads({ items, onRemove }: FailedUploadsProps) {
         </Text>
         <View className="flex-row flex-wrap justify-end gap-x-1 py-1">
           <Button
-            variant="dangerTint" icon={Trash}
+            variant="dangerTint"
+            icon={Trash}
             size="small"
             label={t('common.remove')}
             aria-label={t('listingForm.media.removeItem', { label })}

@@ -1,8 +1,8 @@
-import Video from 'lucide-react-native/icons/video';
 import { clsx } from 'clsx';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Play from 'lucide-react-native/icons/play';
+import Video from 'lucide-react-native/icons/video';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -25,8 +25,8 @@ export function MediaThumbnail({ item, className }: { item: MediaItem; className
           item.status === 'ready' ? 'bg-navy/0' : pendingClassName,
         )}
       >
-{item.kind === 'video' && !item.thumbUrl && <Icon icon={Video} size={16} color="gold" />}
-<StatusIndicator item={item} />
+        {item.kind === 'video' && !item.thumbUrl && <Icon icon={Video} size={16} color="gold" />}
+        <StatusIndicator item={item} />
       </View>
     </View>
   );

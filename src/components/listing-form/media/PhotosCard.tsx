@@ -1,4 +1,3 @@
-import { FailedUploads } from './FailedUploads';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +12,7 @@ import type { FormMedia } from '@/hooks/useFormMedia';
 
 import { AddMediaButton } from './AddMediaButton';
 import { CELL_STYLE, DraggableCell } from './DraggableCell';
+import { FailedUploads } from './FailedUploads';
 import { PhotoSheet } from './PhotoSheet';
 import { PhotoTile } from './PhotoTile';
 
@@ -68,7 +68,7 @@ export function PhotosCard({ media }: { media: FormMedia }) {
       )}
       <FieldError message={photoPicker.refusalMessage} />
       <FieldError message={media.photoError} />
-<FailedUploads items={photos} onRemove={removeMedia} />
+      <FailedUploads items={photos} onRemove={removeMedia} />
       {selectedId && (
         <PhotoSheet photoId={selectedId} media={media} onClose={() => setSelectedId(null)} />
       )}

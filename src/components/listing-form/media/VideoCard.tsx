@@ -1,4 +1,3 @@
-import { FailedUploads } from './FailedUploads';
 import Trash from 'lucide-react-native/icons/trash';
 import Video from 'lucide-react-native/icons/video';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +13,7 @@ import type { FormMedia } from '@/hooks/useFormMedia';
 import { getUploadPercent, type MediaItem } from '@/lib/uploads/mediaItem';
 
 import { AddMediaButton } from './AddMediaButton';
+import { FailedUploads } from './FailedUploads';
 import { MediaThumbnail } from './MediaThumbnail';
 
 const STATUS_COLORS = {
@@ -24,7 +24,11 @@ const STATUS_COLORS = {
   failed: 'danger',
 } as const;
 
-export function VideoCard({ media: { video, videoError, videoPicker, removeMedia } }: { media: FormMedia }) {
+export function VideoCard({
+  media: { video, videoError, videoPicker, removeMedia },
+}: {
+  media: FormMedia;
+}) {
   const { t } = useTranslation();
 
   return (
@@ -41,9 +45,9 @@ export function VideoCard({ media: { video, videoError, videoPicker, removeMedia
         />
       )}
       <FieldError message={videoPicker.refusalMessage} />
-<FieldError message={videoError} />
-{video && <FailedUploads items={[video]} onRemove={removeMedia} />}
-</Card>
+      <FieldError message={videoError} />
+      {video && <FailedUploads items={[video]} onRemove={removeMedia} />}
+    </Card>
   );
 }
 

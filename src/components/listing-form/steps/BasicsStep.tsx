@@ -1,11 +1,11 @@
-import { View } from 'react-native';
-import { Text } from '@/components/ui/Text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Text } from '@/components/ui/Text';
 import { useDrafts } from '@/hooks/useDrafts';
 import { useListingField } from '@/hooks/useListingField';
 
@@ -40,16 +40,22 @@ export function BasicsStep({ listingId, isEditing, actions }: StepProps) {
           value={purpose.value}
           onChange={purpose.onChange}
         />
-        {isRent && (<View className="gap-1.5"><Text aria-hidden variant="chip" color="muted">{t('listingForm.basics.rentPeriod')}</Text>
-          <SegmentedControl
-            label={t('listingForm.basics.rentPeriod')}
-            options={RENT_PERIODS.map((value) => ({
-              value,
-              label: t(`listingForm.basics.${value}`),
-            }))}
-            value={rentPeriod.value}
-            onChange={rentPeriod.onChange}
-          /></View>)}
+        {isRent && (
+          <View className="gap-1.5">
+            <Text aria-hidden variant="chip" color="muted">
+              {t('listingForm.basics.rentPeriod')}
+            </Text>
+            <SegmentedControl
+              label={t('listingForm.basics.rentPeriod')}
+              options={RENT_PERIODS.map((value) => ({
+                value,
+                label: t(`listingForm.basics.${value}`),
+              }))}
+              value={rentPeriod.value}
+              onChange={rentPeriod.onChange}
+            />
+          </View>
+        )}
         <IntegerField
           name="priceSar"
           label={t(`listingForm.basics.${isRent ? rentPeriod.value : 'sale'}Price`)}

@@ -46,8 +46,8 @@ export function ContactStep({ actions }: StepProps) {
         <TextField
           label={t('listing.fields.adLicenseNumber')}
           hint={t('listingForm.contact.licenseHint')}
-placeholder={t('common.optional')}
- keyboardType="numbers-and-punctuation"
+          placeholder={t('common.optional')}
+          keyboardType="numbers-and-punctuation"
           autoCapitalize="characters"
           autoCorrect={false}
           onChangeText={setLicenseNumber}

@@ -15,7 +15,10 @@ it.each([
   [{ bedrooms: 0 }, { bedrooms: 0 }],
   [{ purpose: 'sale', rentPeriod: 'monthly' }, { rentPeriod: null }],
   [{ purpose: 'rent', rentPeriod: 'monthly' }, { rentPeriod: 'monthly' }],
-  [{ type: 'land', bedrooms: 3, bathrooms: null }, { bedrooms: null, bathrooms: null }],
+  [
+    { type: 'land', bedrooms: 3, bathrooms: null },
+    { bedrooms: null, bathrooms: null },
+  ],
   [{ adLicenseNumber: ' ٧٢٠٠ ١٢٣٤٥٦ ' }, { adLicenseNumber: '7200123456' }],
   [{ adLicenseNumber: ' ' }, { adLicenseNumber: null }],
   [{ photoIds: ['b', 'a'], videoId: 'c' }, { mediaIds: ['b', 'a', 'c'] }],
