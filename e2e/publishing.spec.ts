@@ -89,7 +89,8 @@ test('acceptance 2: a published listing is processing, then active and in the fe
 
   await expect(page.getByRole('radio', { name: 'Active (1)' })).toBeVisible({ timeout: 120_000 });
   await page.goBack();
-  await expect(page.getByTestId('feed-page').getByText('SAR 850,000')).toBeVisible();
+  await expect(page.getByRole('slider', { name: 'Video position' })).toBeVisible();
+  await expect(page.getByTestId('feed-card').getByText('SAR 850,000')).toBeVisible();
 });
 
 test('acceptance 3: a pin outside every enabled city blocks publishing', async ({ openApp }) => {

@@ -7,9 +7,10 @@ import { useDraftStore } from '@/store/useDraftStore';
 import { buildUser } from '@/testing/builders';
 import { buildErrorResponse, mockRoute } from '@/testing/fakeApi';
 import { mockMediaApi } from '@/testing/fakeMediaApi';
-import { advanceTime, renderDraft } from '@/testing/listingForm';
+import { renderDraft } from '@/testing/listingForm';
 import { pressByRole } from '@/testing/pressByRole';
 import { renderApp } from '@/testing/renderApp';
+import { advanceTime } from '@/testing/timers';
 
 beforeEach(() => {
   mockMediaApi();
@@ -19,7 +20,7 @@ it('stores each change, so that closing the app loses nothing', async () => {
   await renderApp('/listings/new', { user: buildUser() });
 
   fireEvent.changeText(screen.getByLabelText('Sale price'), '750000');
-  await advanceTime();
+  await advanceTime(0);
 
   expect(JSON.parse(await AsyncStorage.getItem('laqta.drafts'))).toMatchObject({
     version: 1,

@@ -6,9 +6,10 @@ import { useToastStore } from '@/store/useToastStore';
 import { buildListing, buildPage, buildPhoto, buildUser } from '@/testing/builders';
 import { buildErrorResponse, mockRoute, NETWORK_FAILURE } from '@/testing/fakeApi';
 import { mockMediaApi } from '@/testing/fakeMediaApi';
-import { advanceTime, renderDraft } from '@/testing/listingForm';
+import { renderDraft } from '@/testing/listingForm';
 import { pressByRole } from '@/testing/pressByRole';
 import { renderApp } from '@/testing/renderApp';
+import { advanceTime } from '@/testing/timers';
 
 let api;
 beforeEach(() => {

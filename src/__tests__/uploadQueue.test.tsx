@@ -5,8 +5,9 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { MAX_CHUNK_BYTES } from '@/lib/uploads/transferUpload';
 import { buildErrorResponse, NETWORK_FAILURE } from '@/testing/fakeApi';
 import { mockMediaApi } from '@/testing/fakeMediaApi';
-import { advanceTime, renderDraft } from '@/testing/listingForm';
+import { renderDraft } from '@/testing/listingForm';
 import { pressByRole } from '@/testing/pressByRole';
+import { advanceTime } from '@/testing/timers';
 
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
@@ -32,7 +33,7 @@ async function setOnline(isOnline) {
 
 it('sends photos before the video, in chunks', async () => {
   await renderDraft({ step: 'media', uploads: [VIDEO, {}] });
-  await advanceTime();
+  await advanceTime(0);
 
   expect(api.getChunks().map(({ kind }) => kind)).toEqual(['photo', ...Array(4).fill('video')]);
 });
@@ -116,7 +117,7 @@ it('fails an upload whose local copy is gone', async () => {
 
 it('uploads its copy again after the media has expired on the server', async () => {
   await renderDraft({ step: 'media', uploads: [{ status: 'ready', receivedBytes: 1000 }] });
-  await advanceTime();
+  await advanceTime(0);
 
   expect(getSentBytes()).toBe(1000);
 });

@@ -1,5 +1,3 @@
-import { act } from '@testing-library/react-native';
-
 import { EMPTY_FORM_VALUES } from '@/lib/listing-form/values';
 import { saveDraft } from '@/store/useDraftStore';
 import { addUpload } from '@/store/useUploadStore';
@@ -82,8 +80,4 @@ function buildUpload(overrides) {
     isAttached: false,
     ...overrides,
   };
-}
-
-export async function advanceTime(milliseconds = 0) {
-  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
