@@ -38,6 +38,7 @@ def copy_media(source: Media, uploader: User) -> Media:
     duplicate.id = uuid4()
     duplicate.storage_id = uuid4()
     duplicate.uploader = uploader
+    duplicate.listing = None
     duplicate.save(force_insert=True)
 
     storage = storages["public"]
