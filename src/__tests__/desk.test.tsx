@@ -82,7 +82,7 @@ describe('appointment', () => {
     await pickValue(/^Date/, '2027-01-14');
     await pressByRole('button', 'Confirm appointment');
 
-    await screen.findByText('Saved. The requester was notified.');
+    await screen.findByText('Request saved');
     expect(updateRequest.mock.lastCall[0].body).toEqual({
       confirmedAt: '2027-01-14T06:30:00.000Z',
     });

@@ -14,6 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useInspectionQueue } from '@/hooks/useInspections';
+import { getDisplayName } from '@/lib/displayName';
 import { isOverdue } from '@/lib/inspectionSchedule';
 import type { InspectionRequest, InspectionStatus } from '@/types/api';
 
@@ -49,7 +50,7 @@ function QueueCardFooter({ inspection }: { inspection: InspectionRequest }) {
     <>
       <Icon icon={UserRound} size={16} color="muted" />
       <UserText variant="chip" align="start" numberOfLines={1} className="flex-1">
-        {inspection.requester.displayName || t('inspection.desk.unnamedRequester')}
+        {getDisplayName(inspection.requester)}
       </UserText>
       {isOverdue(inspection) ? (
         <Badge tone="danger" icon={Clock} label={t('inspection.desk.overdue')} />

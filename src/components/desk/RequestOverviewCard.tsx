@@ -11,6 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
 import { useListingFormatters } from '@/hooks/useListingFormatters';
+import { getDisplayName } from '@/lib/displayName';
 import { openDialer, openInMaps } from '@/lib/externalApps';
 import type { InspectionRequest } from '@/types/api';
 
@@ -36,7 +37,7 @@ export function RequestOverviewCard({ inspection }: { inspection: InspectionRequ
             {t('inspection.desk.requester')}
           </Text>
           <UserText variant="row" weight="semibold" align="start" numberOfLines={2}>
-            {requester.displayName || t('inspection.desk.unnamedRequester')}
+            {getDisplayName(requester)}
           </UserText>
         </View>
         {contactPhone ? (
