@@ -89,6 +89,18 @@ def test_like_counts_stay_exact(user, request_deletion):
     assert (listing.like_count, listing.favourites.count()) == (1, 1)
 
 
+def test_like_is_subtracted_from_its_day_in_riyadh(user, request_deletion):
+    listing = ListingFactory(like_count=2)
+    listing.favourites.create(user=user)
+    listing.favourites.update(created_at="2026-03-01T22:00:00Z")
+    for day in ["2026-03-01", "2026-03-02"]:
+        listing.stat_days.create(day=day, likes=1)
+
+    request_deletion()
+
+    assert [stat_day.likes for stat_day in listing.stat_days.order_by("day")] == [1, 0]
+
+
 def test_open_inspections_are_cancelled_and_anonymized(user, request_deletion):
     inspection = InspectionRequestFactory(requester=user, status="assigned", notes="Gate 4")
 

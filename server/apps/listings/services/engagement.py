@@ -4,11 +4,12 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import Exists, F, OuterRef
 from django.utils import timezone
 
 from apps.accounts.models import User
 from apps.core.errors import ForbiddenError
-from apps.listings.models import Listing, ListingViewRecord
+from apps.listings.models import Listing, ListingStatDay, ListingViewRecord
 from apps.listings.services.locking import lock_listing
 
 VIEW_WINDOW = timedelta(hours=24)
@@ -59,6 +60,18 @@ def remove_favourite(listing: Listing, user: User) -> None:
     if favourite := listing.favourites.filter(user=user).first():
         favourite.delete()
         _adjust_counters(listing, occurred_at=favourite.created_at, likes=-1)
+
+
+def remove_all_favourites(user: User) -> None:
+    """Do remove_favourite for every favourite at once. The caller locks their listings."""
+    # The ids are fixed first, so that each statement covers the same rows.
+    favourites = user.favourites.filter(id__in=list(user.favourites.values_list("id", flat=True)))
+    Listing.objects.filter(favourites__in=favourites).update(like_count=F("like_count") - 1)
+    favourites_of_day = favourites.filter(
+        listing=OuterRef("listing"), created_at__date=OuterRef("day")
+    )
+    ListingStatDay.objects.filter(Exists(favourites_of_day)).update(likes=F("likes") - 1)
+    favourites.delete()
 
 
 def _adjust_counters(
