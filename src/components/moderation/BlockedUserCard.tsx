@@ -2,21 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
 import { useUnblockUser } from '@/hooks/useBlocks';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { requireOnline } from '@/lib/guards';
 import { getDisplayName } from '@/lib/displayName';
 import type { UserBlock } from '@/types/api';
 
 export function BlockedUserCard({ block: { user, createdAt } }: { block: UserBlock }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const isOnline = useIsOnline();
   const unblock = useUnblockUser();
 
   return (
@@ -30,15 +27,14 @@ export function BlockedUserCard({ block: { user, createdAt } }: { block: UserBlo
           {t('moderation.blockedUsers.since', { date: formatDate(createdAt, 'd MMM yyyy') })}
         </Text>
       </View>
-      <Button
+      <OnlineButton
         variant="secondary"
         size="small"
         label={t('moderation.unblock.label')}
         aria-label={t('moderation.unblock.namedLabel', { name: getDisplayName(user) })}
         // The list recycles this card, so its pending mutation may be for another user.
         isLoading={unblock.isPending && unblock.variables === user.id}
-        isDimmed={!isOnline}
-        onPress={() => requireOnline(() => unblock.mutate(user.id))}
+        onPress={() => unblock.mutate(user.id)}
       />
     </Card>
   );

@@ -13,10 +13,10 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useBlockUser, useUnblockUser } from '@/hooks/useBlocks';
 import { usePublicProfile } from '@/hooks/usePublicProfile';
 import { useSignedInUser } from '@/hooks/useSignedInUser';
+import { getDisplayName } from '@/lib/displayName';
 import { requireOnline, requireSignIn } from '@/lib/guards';
 import { navigateBack } from '@/lib/navigation';
 import { isolateText } from '@/lib/textDirection';
-import { getDisplayName } from '@/lib/displayName';
 import type { PublicProfile } from '@/types/api';
 
 import { ReportSentSheet } from './ReportSentSheet';
