@@ -1,11 +1,11 @@
 from django.contrib import admin
-from django.http import HttpRequest
 
+from apps.core.admin import ReadOnlyModelAdmin
 from apps.inspections.models import InspectionRequest
 
 
 @admin.register(InspectionRequest)
-class InspectionRequestAdmin(admin.ModelAdmin[InspectionRequest]):
+class InspectionRequestAdmin(ReadOnlyModelAdmin[InspectionRequest]):
     """Read-only, and without the fields that only the requester and coordinators may see."""
 
     list_display = ["id", "requester", "status", "preferred_date", "confirmed_at", "engineer_name"]
@@ -14,12 +14,3 @@ class InspectionRequestAdmin(admin.ModelAdmin[InspectionRequest]):
     search_fields = ["id__exact", "requester__email__exact", "requester__phone__exact"]
     ordering = ["-updated_at"]
     exclude = ["contact_phone", "notes", "report_key"]
-
-    def has_add_permission(self, request: HttpRequest) -> bool:
-        return False
-
-    def has_change_permission(self, request: HttpRequest, obj: object = None) -> bool:
-        return False
-
-    def has_delete_permission(self, request: HttpRequest, obj: object = None) -> bool:
-        return False

@@ -2,14 +2,13 @@ from django.contrib import admin
 from django.db.models import QuerySet
 from django.http import HttpRequest
 
+from apps.core.admin import ReadOnlyModelAdmin
 from apps.listings.models import Listing
 from apps.listings.services import remove_listing
 
 
 @admin.register(Listing)
-class ListingAdmin(admin.ModelAdmin[Listing]):
-    """Read-only, because saving a form would bypass the rules and the row lock of the services."""
-
+class ListingAdmin(ReadOnlyModelAdmin[Listing]):
     list_display = ["__str__", "owner", "price_sar", "status", "view_count", "created_at"]
     list_filter = ["status", "purpose", "type", "city"]
     list_select_related = ["owner"]
@@ -23,15 +22,6 @@ class ListingAdmin(admin.ModelAdmin[Listing]):
     search_help_text = "Listing id, licence number, or the owner's email or phone."
     show_full_result_count = False
     actions = ["remove_listings"]
-
-    def has_add_permission(self, request: HttpRequest) -> bool:
-        return False
-
-    def has_change_permission(self, request: HttpRequest, obj: Listing | None = None) -> bool:
-        return False
-
-    def has_delete_permission(self, request: HttpRequest, obj: Listing | None = None) -> bool:
-        return False
 
     def has_remove_permission(self, request: HttpRequest) -> bool:
         return request.user.has_perm("listings.delete_listing")

@@ -10,7 +10,7 @@ import { ListingUploadStatus } from '@/components/listing-form/ListingUploadStat
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { useToggleListingPause } from '@/hooks/useOwnedListingMutations';
 import { useProcessingPoll } from '@/hooks/useProcessingPoll';
 import { requireOnline } from '@/lib/guards';
@@ -26,7 +26,6 @@ interface OwnedListingCardProps {
 
 export function OwnedListingCard({ listing, onDelete }: OwnedListingCardProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const pauseToggle = useToggleListingPause();
   const isPaused = listing.status === 'paused';
   useProcessingPoll(listing);
@@ -47,16 +46,15 @@ export function OwnedListingCard({ listing, onDelete }: OwnedListingCardProps) {
             onPress={() => router.push(`/listings/${listing.id}/edit`)}
           />
           {listing.status !== 'processing' && (
-            <Button
+            <OnlineButton
               variant={isPaused ? 'primary' : 'secondary'}
               size="medium"
               icon={isPaused ? Play : Pause}
               label={t(isPaused ? 'myListings.resume' : 'myListings.pause')}
               className="grow"
-              isDimmed={!isOnline}
               // A recycled cell keeps the mutation of the listing that it showed before.
               isLoading={pauseToggle.isPending && pauseToggle.variables.id === listing.id}
-              onPress={() => requireOnline(() => pauseToggle.mutate(listing))}
+              onPress={() => pauseToggle.mutate(listing)}
             />
           )}
         </View>
