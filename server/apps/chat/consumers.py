@@ -17,6 +17,7 @@ from apps.chat.frame_handlers import (
     parse_token_key,
     render_opening_frames,
 )
+from apps.chat.socket_timeouts import enforce_socket_timeout
 from apps.notifications.frames import get_user_group_name, render_frame
 
 logger = logging.getLogger(__name__)
@@ -46,7 +47,7 @@ class SocketConsumer(AsyncWebsocketConsumer):
 
     async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
         try:
-            async with asyncio.timeout(AUTH_TIMEOUT_SECONDS) as self.timeout:
+            async with enforce_socket_timeout(AUTH_TIMEOUT_SECONDS) as self.timeout:
                 await super().__call__(scope, receive, send)
         except AuthenticationFailed:
             await self.close(CLOSE_CODE_UNAUTHORIZED)
@@ -75,6 +76,8 @@ class SocketConsumer(AsyncWebsocketConsumer):
         await self.send(render_frame("heartbeat", {}))
 
     async def _authenticate_socket(self, token_key: str) -> None:
+        # After a restart all clients reconnect together, so the lookups below may be queued.
+        self._reset_timeout()
         token = await run_in_thread(authenticate_token, token_key)
         heartbeat_group = f"heartbeat.{uuid4()}"
         self.group_names = [heartbeat_group, token.group_name, get_user_group_name(token.user_id)]

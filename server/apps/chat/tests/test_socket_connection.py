@@ -89,13 +89,15 @@ async def test_socket_closes_when_group_memberships_are_lost(open_socket, user, 
     assert await socket.receive_close_code() == 1013
 
 
-async def test_socket_closes_when_redis_is_unreachable(open_socket, user, monkeypatch):
+async def test_redis_failure_closes_every_socket(open_socket, user, monkeypatch):
+    idle_socket = await open_socket(user)
     monkeypatch.setattr(get_channel_layer(), "group_add", AsyncMock(side_effect=RedisError))
     socket = await open_socket()
 
     await socket.send_frame("auth", token=await database_sync_to_async(issue_token)(user))
 
     assert await socket.receive_close_code() == 1013
+    assert await idle_socket.receive_close_code() == 1013
 
 
 async def test_database_failure_closes_socket_unacknowledged(
