@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { useConversations } from '@/hooks/useConversations';
+import { useThemeColors } from '@/hooks/useThemeColors';
 import { openTab } from '@/lib/navigation';
 
 import { ConversationRow } from './ConversationRow';
@@ -27,11 +28,13 @@ function ConversationListSkeleton() {
 
 export function ConversationList() {
   const { t } = useTranslation();
+  const colors = useThemeColors();
   const query = useConversations();
 
   return (
     <PagedList
       query={query}
+      style={{ backgroundColor: colors.card }}
       renderItem={({ item }) => <ConversationRow conversation={item} />}
       skeleton={<ConversationListSkeleton />}
       emptyState={

@@ -33,7 +33,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
     <Pressable
       role="link"
       aria-label={[name, title, unreadLabel, preview, time].filter(Boolean).join(', ')}
-      className="flex-row items-center gap-3 bg-card ps-4 active:bg-tint"
+      className="flex-row items-center gap-3 ps-4 active:bg-tint"
       onPress={() => router.navigate(`/conversations/${id}`)}
     >
       <Photo

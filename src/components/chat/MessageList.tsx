@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type NativeScrollEvent, View } from 'react-native';
 
@@ -43,6 +43,7 @@ interface MessageListProps {
 export function MessageList({ conversation, history, messages }: MessageListProps) {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<ThreadMessage>>(null);
+  const scrollToEnd = useCallback(() => listRef.current?.scrollToEnd({ animated: false }), []);
   const [isAtEnd, setIsAtEnd] = useState(true);
   const loadOlderMessages = useLoadOlderMessages(conversation.id, history.olderCursor);
 
@@ -53,26 +54,33 @@ export function MessageList({ conversation, history, messages }: MessageListProp
   const [firstUnreadId] = useState(unreadMessages[0]?.id);
   useMarkRead(conversation, isAtEnd ? unreadMessages.at(-1)?.id : undefined);
 
+  const hasSafetyTip =
+    !history.olderCursor && conversation.otherParty.id === conversation.advertiserId;
   const lastMessage = messages.at(-1);
   const sendingId = lastMessage?.status === 'sending' ? lastMessage.id : undefined;
   useEffect(() => {
-    if (sendingId) listRef.current?.scrollToEnd({ animated: false });
-  }, [sendingId]);
+    if (sendingId) scrollToEnd();
+  }, [scrollToEnd, sendingId]);
 
+  // The keyboard and a growing composer shrink the list, which must keep its end in view.
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={() => isAtEnd && scrollToEnd()}>
       <FlashList
         ref={listRef}
         data={messages}
         keyExtractor={(message) => message.id}
         renderItem={({ item, index }) => (
-          <MessageRow
-            message={item}
-            previousMessage={messages[index - 1]}
-            isFirstUnread={item.id === firstUnreadId}
-          />
+          <>
+            {/* As the list's header, the tip would be scrolled out of a short thread. */}
+            {index === 0 && hasSafetyTip && <SafetyTip />}
+            <MessageRow
+              message={item}
+              previousMessage={messages[index - 1]}
+              isFirstUnread={item.id === firstUnreadId}
+            />
+          </>
         )}
-        ListHeaderComponent={history.olderCursor ? <Spinner className="py-4" /> : <SafetyTip />}
+        ListHeaderComponent={history.olderCursor ? <Spinner className="py-4" /> : null}
         ListFooterComponent={<View className="h-3" />}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onStartReached={loadOlderMessages}
@@ -85,8 +93,8 @@ export function MessageList({ conversation, history, messages }: MessageListProp
           icon={ChevronDown}
           label={t('chat.scrollToLatest')}
           variant="floating"
-          className="absolute bottom-3 end-3"
-          onPress={() => listRef.current?.scrollToEnd({ animated: false })}
+          className="absolute bottom-3 end-3 rounded-full border border-outline"
+          onPress={scrollToEnd}
         >
           <CountBadge count={unreadMessages.length} className="absolute -top-2" />
         </IconButton>

@@ -43,7 +43,7 @@ export function TabButton({ icon, label, badgeCount, isSelected, onPress }: TabB
           <Animated.View style={iconStyle}>
             <Icon icon={icon} size={21} color={color} />
           </Animated.View>
-          <CountBadge count={badgeCount} className="absolute -top-1 end-0" />
+          <CountBadge count={badgeCount} className="absolute -top-1 start-7" />
         </View>
         <Text
           variant="micro"

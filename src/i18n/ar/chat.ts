@@ -39,7 +39,7 @@ export const chat: ArabicTexts<typeof english> = {
   safetyTip: 'لا تدفع أي مبلغ قبل معاينة العقار والتحقق من الصك.',
   composer: {
     label: 'الرسالة',
-    placeholder: 'اكتب رسالة…',
+    placeholder: 'اكتب رسالة',
     send: 'إرسال',
     offline: 'لا يوجد اتصال بالإنترنت. ستبقى رسالتك هنا حتى يعود.',
     tooLong: 'الرسالة طويلة. اختصرها أو أرسلها على أجزاء.',

@@ -32,7 +32,7 @@ export const chat = {
   safetyTip: 'Never pay before you have seen the property and checked its title deed.',
   composer: {
     label: 'Message',
-    placeholder: 'Write a message…',
+    placeholder: 'Write a message',
     send: 'Send',
     offline: "You're offline. Your message stays here until you reconnect.",
     tooLong: 'This message is too long. Shorten it, or send it in parts.',

@@ -1,6 +1,6 @@
 import type { ClientFrames, ServerFrames } from '@/types/socket';
 
-const CONNECTION_TIMEOUT_MS = 15_000;
+const CONNECTION_TIMEOUT_MS = 30_000;
 /** The server sends a heartbeat every 20 s, so a longer silence means a half-open connection. */
 const IDLE_TIMEOUT_MS = 45_000;
 const INITIAL_BACKOFF_MS = 500;
