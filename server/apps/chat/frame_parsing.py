@@ -4,11 +4,11 @@ from typing import Any
 from uuid import UUID
 
 from django.conf import settings
-from djangorestframework_camel_case.parser import CamelCaseJSONParser
 from rest_framework.exceptions import ParseError
 from rest_framework.serializers import Serializer
 
 from apps.core.errors import PayloadTooLargeError, UnprocessableError
+from apps.core.parsers import CamelCaseJSONParser
 
 
 @dataclass(frozen=True)

@@ -4,9 +4,8 @@ from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
-from djangorestframework_camel_case.render import CamelCaseJSONRenderer
-
 from apps.core.broadcast import broadcast_on_commit
+from apps.core.renderers import CamelCaseJSONRenderer
 from apps.notifications.models import Notification
 from apps.notifications.serializers import NotificationSerializer
 
@@ -16,8 +15,7 @@ def get_user_group_name(user_id: UUID) -> str:
 
 
 def render_frame(frame_type: str, data: Mapping[str, Any]) -> str:
-    frame: bytes = CamelCaseJSONRenderer().render({"type": frame_type, "data": data})
-    return frame.decode()
+    return CamelCaseJSONRenderer().render({"type": frame_type, "data": data}).decode()
 
 
 def render_notification_frame(notification: Notification) -> str:
