@@ -20,5 +20,7 @@ export function useFavourites(): PagedQueryResult<Listing> {
     queryKey: FAVOURITES_QUERY_KEY,
     ...createCursorOptions(fetchFavourites),
     select: selectFavourites,
+    // Structural sharing pairs items by index, so a removal would deep-copy every later listing.
+    structuralSharing: false,
   });
 }
