@@ -42,7 +42,7 @@ describe('identifier', () => {
   });
 
   it.each([
-    [/Use email instead/, buildErrorResponse(422, 'sms_unavailable')],
+    [/can't send an SMS/, buildErrorResponse(422, 'sms_unavailable')],
     [/in 12 minutes/, buildErrorResponse(429, 'throttled', { headers: { 'retry-after': '700' } })],
     [
       /valid mobile number/,
@@ -54,6 +54,15 @@ describe('identifier', () => {
     await submitPhone();
 
     expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
+  });
+
+  it('offers email when SMS is unavailable', async () => {
+    requestCode.mockReturnValue(buildErrorResponse(422, 'sms_unavailable'));
+    await submitPhone();
+
+    await pressByRole('button', 'Use email instead');
+
+    expect(screen.getByLabelText('Email address')).toBeOnTheScreen();
   });
 
   it('continues after Retry of a failed request', async () => {

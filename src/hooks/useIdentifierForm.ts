@@ -15,6 +15,7 @@ const DEFAULT_VALUES: IdentifierValues = { method: 'phone', phone: '', email: ''
 export interface IdentifierForm {
   control: Control<IdentifierValues, unknown, { identifier: string }>;
   isSending: boolean;
+  isSmsUnavailable: boolean;
   sendCode: () => void;
   /** The phone or email that the code went to; null until then. */
   recipient: string | null;
@@ -29,7 +30,11 @@ export function useIdentifierForm(): IdentifierForm {
     resolver: zodResolver(identifierSchema),
     defaultValues: DEFAULT_VALUES,
   });
-  const { mutate, isPending } = useRequestCode({
+  const {
+    mutate,
+    isPending,
+    error: requestError,
+  } = useRequestCode({
     onSuccess: (_data, identifier) => setRecipient(identifier),
     onError: (error) => {
       const method = getValues('method');
@@ -43,6 +48,7 @@ export function useIdentifierForm(): IdentifierForm {
   return {
     control,
     isSending: isPending,
+    isSmsUnavailable: hasErrorStatus(requestError, 422) && requestError.code === 'sms_unavailable',
     sendCode: () => {
       if (!isPending) void submitForm();
     },

@@ -29,6 +29,7 @@ export function IdentifierCard({
     control: form.control,
     name: 'method',
   }).field;
+  const canOfferEmail = form.isSmsUnavailable && method === 'phone' && !isPhoneOnly;
 
   return (
     <Card>
@@ -66,6 +67,14 @@ export function IdentifierCard({
         className="mt-1"
         onPress={form.sendCode}
       />
+      {canOfferEmail && (
+        <Button
+          variant="secondary"
+          icon={Mail}
+          label={t('account.signIn.useEmail')}
+          onPress={() => setMethod('email')}
+        />
+      )}
     </Card>
   );
 }

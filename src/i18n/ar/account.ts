@@ -6,6 +6,7 @@ export const account: ArabicTexts<typeof english> = {
     title: 'سجّل الدخول إلى لقطة',
     hint: 'بلا كلمة مرور. سنرسل إليك رمز تحقق.',
     method: 'طريقة الدخول',
+    useEmail: 'الدخول بالبريد الإلكتروني',
     firstUse: 'أول مرة؟ ننشئ حسابك بالرمز نفسه.',
   },
   phone: {

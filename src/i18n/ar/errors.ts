@@ -23,7 +23,7 @@ export const errors: ArabicTexts<typeof english> = {
   invalid_code: 'الرمز غير صحيح. تأكد منه وحاول مرة أخرى.',
   code_expired: 'انتهت صلاحية الرمز. اطلب رمزاً جديداً.',
   code_attempts_exceeded: 'محاولات خاطئة كثيرة. اطلب رمزاً جديداً.',
-  sms_unavailable: 'لا يمكننا إرسال رسالة نصية إلى هذا الرقم. استخدم البريد الإلكتروني.',
+  sms_unavailable: 'لا يمكننا إرسال رسالة نصية إلى هذا الرقم.',
   phone_in_use: 'هذا الرقم مسجّل في حساب آخر.',
   account_suspended: 'تم إيقاف هذا الحساب.',
 };

@@ -3,6 +3,7 @@ export const account = {
     title: 'Sign in to Laqta',
     hint: 'No password, just a one-time code.',
     method: 'Sign-in method',
+    useEmail: 'Use email instead',
     firstUse: 'New here? This creates your account.',
   },
   phone: {

@@ -21,7 +21,7 @@ export const errors = {
   invalid_code: "That code isn't right. Check it and try again.",
   code_expired: 'That code has expired. Request a new one.',
   code_attempts_exceeded: 'Too many wrong attempts. Request a new code.',
-  sms_unavailable: "We can't send an SMS to this number. Use email instead.",
+  sms_unavailable: "We can't send an SMS to this number.",
   phone_in_use: 'This number belongs to another account.',
   account_suspended: 'This account has been suspended.',
 };
