@@ -1,0 +1,32 @@
+from typing import Any
+
+from config.settings.environment import env
+
+DATABASES: dict[str, dict[str, Any]] = {
+    "default": env.db_url("DATABASE_URL", engine="django.contrib.gis.db.backends.postgis"),
+}
+DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+DATABASES["default"].setdefault("OPTIONS", {}).update(
+    # ASGI runs each request in its own thread, so only a pool bounds the connection count.
+    pool={"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=20)},
+    # JIT compilation takes longer than any of this API's queries. The default
+    # random_page_cost models a spinning disk, and prefers a table scan to a covering index.
+    options="-c jit=off -c random_page_cost=1.1",
+)
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+GDAL_LIBRARY_PATH: str | None = env.str("GDAL_LIBRARY_PATH", default=None)
+GEOS_LIBRARY_PATH: str | None = env.str("GEOS_LIBRARY_PATH", default=None)
+
+REDIS_URL: str = env.str("REDIS_URL")
+REDIS_KEY_PREFIX = "laqta"
+CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
+    "default": {
+        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        # socket_timeout must exceed the layer's 5 s blocking read, or idle sockets disconnect.
+        "CONFIG": {
+            "hosts": [{"address": REDIS_URL, "socket_timeout": 15, "max_connections": 2000}],
+            # All sockets of a process share one queue, which drops events past its capacity.
+            "capacity": 20_000,
+        },
+    },
+}
