@@ -141,7 +141,7 @@ class OneTimeCode(models.Model):
 
 
 class UserBlockQuerySet(models.QuerySet["UserBlock"]):
-    def filter_between(self, first_user_id: UUID, second_user_id: UUID) -> Self:
+    def filter_between(self, first_user_id: UUID | F, second_user_id: UUID | F) -> Self:
         """Select the blocks that either user has placed on the other."""
         return self.filter(
             Q(blocker_id=first_user_id, blocked_id=second_user_id)

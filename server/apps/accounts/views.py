@@ -18,6 +18,7 @@ from apps.accounts.serializers import (
 )
 from apps.accounts.services import change_phone, sign_in, update_user
 from apps.accounts.tokens import revoke_tokens
+from apps.core.validation import validate_input
 
 
 class RequestCodeView(APIView):
@@ -27,9 +28,8 @@ class RequestCodeView(APIView):
 
     @extend_schema(request=OneTimeCodeSerializer, responses={204: None})
     def post(self, request: Request) -> Response:
-        serializer = OneTimeCodeSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        request_code(**serializer.validated_data)
+        fields = validate_input(OneTimeCodeSerializer, request.data)
+        request_code(**fields)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
@@ -40,9 +40,8 @@ class SignInView(APIView):
 
     @extend_schema(request=SignInSerializer, responses=SessionSerializer)
     def post(self, request: Request) -> Response:
-        serializer = SignInSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        user, token_key = sign_in(**serializer.validated_data, device_id=get_device_id(request))
+        fields = validate_input(SignInSerializer, request.data)
+        user, token_key = sign_in(**fields, device_id=get_device_id(request))
         return Response(SessionSerializer({"token": token_key, "user": user}).data)
 
 
@@ -60,10 +59,9 @@ class MeView(APIView):
 
     @extend_schema(request=UserUpdateSerializer, responses=UserSerializer)
     def patch(self, request: Request) -> Response:
-        serializer = UserUpdateSerializer(data=request.data, partial=True)
-        serializer.is_valid(raise_exception=True)
+        fields = validate_input(UserUpdateSerializer, request.data, partial=True)
         user = get_user(request)
-        update_user(user, **serializer.validated_data)
+        update_user(user, **fields)
         return Response(UserSerializer(user).data)
 
 
@@ -72,8 +70,7 @@ class MyPhoneView(APIView):
 
     @extend_schema(request=PhoneChangeSerializer, responses=UserSerializer)
     def put(self, request: Request) -> Response:
-        serializer = PhoneChangeSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
+        fields = validate_input(PhoneChangeSerializer, request.data)
         user = get_user(request)
-        change_phone(user, **serializer.validated_data)
+        change_phone(user, **fields)
         return Response(UserSerializer(user).data)

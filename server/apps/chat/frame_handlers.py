@@ -17,6 +17,7 @@ from apps.chat.frame_serializers import (
 from apps.chat.services import mark_messages_read, render_message_frame, send_message
 from apps.core.errors import UnprocessableError
 from apps.core.exception_handler import serialize_validation_error
+from apps.core.validation import validate_input
 from apps.notifications.frames import render_frame, render_notification_frame
 from apps.notifications.models import Notification
 from apps.notifications.serializers import NotificationAckSerializer
@@ -27,7 +28,7 @@ def parse_token_key(text: str | None) -> str:
     """Return the token key in a socket's first frame, or raise AuthenticationFailed."""
     try:
         frame = parse_frame(text)
-        token_key: str = frame.validate_data(SocketAuthSerializer)["token"]
+        token_key: str = validate_input(SocketAuthSerializer, frame.data)["token"]
     except APIException as error:
         raise AuthenticationFailed from error
     if frame.frame_type != "auth":
@@ -61,21 +62,21 @@ def handle_frame(token_key: str, text: str | None) -> str | None:
 
 
 def _handle_message_send(user: User, frame: Frame) -> str | None:
-    message, is_created = send_message(user, **frame.validate_data(MessageSendSerializer))
+    message, is_created = send_message(user, **validate_input(MessageSendSerializer, frame.data))
     # A new message reaches the sender through the channel layer; a resend is acknowledged here.
     return None if is_created else render_message_frame(message)
 
 
 def _handle_message_read(user: User, frame: Frame) -> None:
-    mark_messages_read(user, **frame.validate_data(MessageReadSerializer))
+    mark_messages_read(user, **validate_input(MessageReadSerializer, frame.data))
 
 
 def _handle_notification_ack(user: User, frame: Frame) -> None:
-    acknowledge_notification(user, frame.validate_data(NotificationAckSerializer)["id"])
+    acknowledge_notification(user, validate_input(NotificationAckSerializer, frame.data)["id"])
 
 
 def _reject_unknown_type(user: User, frame: Frame) -> None:
-    raise UnprocessableError("unknown_frame_type", f"type must be one of {list(FRAME_HANDLERS)}")
+    raise UnprocessableError("unknown_frame_type", f"type must be one of {list(FRAME_HANDLERS)}.")
 
 
 def _render_error_frame(error: APIException, frame_id: UUID | None) -> str:

@@ -5,7 +5,6 @@ from uuid import UUID
 
 from django.conf import settings
 from rest_framework.exceptions import ParseError
-from rest_framework.serializers import Serializer
 
 from apps.core.errors import PayloadTooLargeError, UnprocessableError
 from apps.core.parsers import CamelCaseJSONParser
@@ -23,11 +22,6 @@ class Frame:
         except ValueError:
             return None
 
-    def validate_data(self, serializer_class: type[Serializer[None]]) -> dict[str, Any]:
-        serializer = serializer_class(data=self.data)
-        serializer.is_valid(raise_exception=True)
-        return dict(serializer.validated_data)
-
 
 def parse_frame(text: str | None) -> Frame:
     """Parse a client's frame. `text` is None for a binary frame, which is malformed."""
@@ -35,14 +29,14 @@ def parse_frame(text: str | None) -> Frame:
     max_bytes = settings.DATA_UPLOAD_MAX_MEMORY_SIZE
     if len(content) > max_bytes:
         raise PayloadTooLargeError(
-            "payload_too_large", f"frame of {len(content)} bytes exceeds {max_bytes}"
+            "payload_too_large", f"Frame of {len(content)} bytes exceeds {max_bytes}."
         )
     try:
         document = CamelCaseJSONParser().parse(BytesIO(content))
-    except (ParseError, RecursionError) as error:
-        raise UnprocessableError("malformed_frame", "frame is not JSON text") from error
+    except ParseError as error:
+        raise UnprocessableError("malformed_frame", "Frame is not JSON text.") from error
     match document:
         case {"type": str(frame_type), "data": dict(data)}:
             return Frame(frame_type, data)
         case _:
-            raise UnprocessableError("malformed_frame", "frame is not {type: string, data: object}")
+            raise UnprocessableError("malformed_frame", "Expected {type: string, data: object}.")

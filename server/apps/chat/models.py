@@ -27,10 +27,7 @@ class ConversationQuerySet(models.QuerySet["Conversation"]):
         return self.filter(Q(seeker=user) | Q(advertiser=user))
 
     def with_read_only_reason(self, viewer: User) -> Self:
-        blocks = UserBlock.objects.filter(
-            Q(blocker=OuterRef("seeker"), blocked=OuterRef("advertiser"))
-            | Q(blocker=OuterRef("advertiser"), blocked=OuterRef("seeker"))
-        )
+        blocks = UserBlock.objects.filter_between(OuterRef("seeker"), OuterRef("advertiser"))
         conditions = [
             (ReadOnlyReason.USER_DELETED, ~Q(seeker__deleted_at=None, advertiser__deleted_at=None)),
             (ReadOnlyReason.LISTING_REMOVED, Q(listing__status=ListingStatus.REMOVED)),

@@ -6,7 +6,7 @@ from rest_framework import serializers
 from apps.accounts.authentication import get_user
 from apps.accounts.models import User
 from apps.chat.models import Conversation, Message, ReadOnlyReason
-from apps.listings.serializers import ListingSummarySerializer
+from apps.listings.serializers.listing import ListingSummarySerializer
 
 
 class ParticipantSerializer(serializers.ModelSerializer[User]):

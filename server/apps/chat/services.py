@@ -25,9 +25,9 @@ def get_or_create_conversation(seeker: User, listing_id: UUID) -> tuple[Conversa
         return conversation, False
     listing = Listing.objects.active().filter(id=listing_id).first()
     if listing is None:
-        raise NotFoundError("not_found", f"listing {listing_id} is not active")
+        raise NotFoundError("not_found", f"Listing {listing_id} is not active.")
     if listing.owner_id == seeker.id:
-        raise UnprocessableError("own_listing", f"listing {listing_id} belongs to the caller")
+        raise UnprocessableError("own_listing", f"Listing {listing_id} belongs to the caller.")
     return Conversation.objects.get_or_create(
         listing=listing, seeker=seeker, defaults={"advertiser_id": listing.owner_id}
     )
@@ -42,7 +42,7 @@ def send_message(
     if stored_message := conversation.messages.filter(id=message_id, sender=sender).first():
         return stored_message, False
     if reason := conversation.read_only_reason:
-        raise ForbiddenError(reason, f"conversation {conversation_id} is read-only")
+        raise ForbiddenError(reason, f"Conversation {conversation_id} is read-only.")
     enforce_rate_limit("message", sender.id)
 
     conversation.message_count += 1
@@ -56,7 +56,7 @@ def send_message(
         },
     )
     if not is_created:
-        raise ConflictError("id_conflict", f"id {message_id} belongs to another message")
+        raise ConflictError("id_conflict", f"id {message_id} belongs to another message.")
     conversation.last_message = message
     conversation.last_message_at = message.sent_at
     conversation.save(update_fields=["message_count", "last_message", "last_message_at"])
@@ -72,7 +72,7 @@ def mark_messages_read(reader: User, *, conversation_id: UUID, message_id: UUID)
     conversation = _lock_conversation(reader, conversation_id)
     message = conversation.messages.filter(id=message_id).first()
     if message is None:
-        raise NotFoundError("not_found", f"message {message_id} is not in this conversation")
+        raise NotFoundError("not_found", f"Message {message_id} is not in this conversation.")
 
     read_at = timezone.now()
     unread_messages = Message.objects.filter(conversation=conversation).unread_by(reader)
@@ -106,7 +106,7 @@ def _lock_conversation(participant: User, conversation_id: UUID) -> Conversation
     )
     conversation = conversations.filter(id=conversation_id).first()
     if conversation is None:
-        raise NotFoundError("not_found", f"the caller has no conversation {conversation_id}")
+        raise NotFoundError("not_found", f"The caller has no conversation {conversation_id}.")
     return conversation
 
 

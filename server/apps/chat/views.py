@@ -15,6 +15,7 @@ from apps.chat.serializers import (
 )
 from apps.chat.services import get_or_create_conversation
 from apps.core.pagination import KeysetPagination
+from apps.core.validation import validate_input
 
 
 def get_conversations(request: Request) -> QuerySet[Conversation]:
@@ -35,11 +36,8 @@ class ConversationListView(generics.ListAPIView[Conversation]):
         responses={200: ConversationSerializer, 201: ConversationSerializer},
     )
     def post(self, request: Request) -> Response:
-        serializer = ConversationCreateSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        conversation, is_created = get_or_create_conversation(
-            get_user(request), **serializer.validated_data
-        )
+        fields = validate_input(ConversationCreateSerializer, request.data)
+        conversation, is_created = get_or_create_conversation(get_user(request), **fields)
         return Response(
             self.get_serializer(get_conversations(request).get(id=conversation.id)).data,
             status=status.HTTP_201_CREATED if is_created else status.HTTP_200_OK,
@@ -48,7 +46,7 @@ class ConversationListView(generics.ListAPIView[Conversation]):
 
 class ConversationDetailView(generics.RetrieveAPIView[Conversation]):
     serializer_class = ConversationSerializer
-    lookup_field = "id"
+    lookup_url_kwarg = "conversation_id"
 
     def get_queryset(self) -> QuerySet[Conversation]:
         return get_conversations(self.request)
@@ -65,7 +63,7 @@ class MessageListView(generics.ListAPIView[Message]):
 
     def get_queryset(self) -> QuerySet[Message]:
         conversations = Conversation.objects.visible_to(get_user(self.request))
-        conversation = generics.get_object_or_404(conversations, id=self.kwargs["id"])
+        conversation = generics.get_object_or_404(conversations, id=self.kwargs["conversation_id"])
         return conversation.messages.order_by("-sequence")
 
 

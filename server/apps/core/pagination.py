@@ -39,7 +39,7 @@ class Keyset:
         try:
             values = self.signer.unsign_object(cursor)
         except BadSignature as error:
-            raise UnprocessableError("invalid_cursor", "cursor is not from this list") from error
+            raise UnprocessableError("invalid_cursor", "cursor is not from this list.") from error
         lookup = LessThan if self.is_descending else GreaterThan
         return self.queryset.filter(
             lookup(Row(*map(F, self.field_names)), Row(*map(Value, values)))

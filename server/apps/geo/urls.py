@@ -1,9 +1,9 @@
 from django.urls import path
 
-from apps.geo.views import CityListView, DistrictListView, ResolveLocationView
+from apps.geo import views
 
 urlpatterns = [
-    path("cities", CityListView.as_view()),
-    path("cities/<slug:id>/districts", DistrictListView.as_view()),
-    path("geo/resolve", ResolveLocationView.as_view()),
+    path("cities", views.CityListView.as_view()),
+    path("cities/<slug:city_id>/districts", views.DistrictListView.as_view()),
+    path("geo/resolve", views.ResolveLocationView.as_view()),
 ]

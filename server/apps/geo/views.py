@@ -6,6 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from apps.core.validation import validate_input
 from apps.geo.models import City, District
 from apps.geo.resolution import resolve_district
 from apps.geo.serializers import (
@@ -34,7 +35,7 @@ class DistrictListView(ListAPIView[District]):
     queryset = District.objects.order_by("name_ar")
 
     def get_queryset(self) -> QuerySet[District]:
-        city = get_object_or_404(City.objects.enabled(), id=self.kwargs["id"])
+        city = get_object_or_404(City.objects.enabled(), id=self.kwargs["city_id"])
         return super().get_queryset().filter(city=city)
 
 
@@ -45,7 +46,6 @@ class ResolveLocationView(APIView):
 
     @extend_schema(parameters=[CoordinatesSerializer], responses=ResolvedLocationSerializer)
     def get(self, request: Request) -> Response:
-        coordinates = CoordinatesSerializer(data=request.query_params)
-        coordinates.is_valid(raise_exception=True)
-        district = resolve_district(**coordinates.validated_data)
+        coordinates = validate_input(CoordinatesSerializer, request.query_params)
+        district = resolve_district(**coordinates)
         return Response(ResolvedLocationSerializer(district).data)

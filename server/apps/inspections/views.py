@@ -11,12 +11,12 @@ from rest_framework.parsers import MultiPartParser
 from rest_framework.permissions import AllowAny, IsAuthenticated
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.serializers import Serializer
 from rest_framework.views import APIView
 
 from apps.accounts.authentication import get_user
 from apps.accounts.permissions import IsCoordinator
 from apps.core.throttling import enforce_rate_limit
+from apps.core.validation import validate_input
 from apps.inspections import services
 from apps.inspections.filters import InspectionFilterSet
 from apps.inspections.models import InspectionRequest
@@ -33,12 +33,6 @@ from apps.inspections.serializers.write import (
 def get_visible_inspection(request: Request, inspection_id: UUID) -> InspectionRequest:
     inspections = InspectionRequest.objects.visible_to(get_user(request))
     return get_object_or_404(inspections, id=inspection_id)
-
-
-def validate_body(request: Request, serializer_class: type[Serializer[None]]) -> dict[str, Any]:
-    serializer = serializer_class(data=request.data)
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
 
 
 def build_inspection_response(
@@ -58,7 +52,7 @@ class InspectionListView(ListAPIView[InspectionRequest]):
     @extend_schema(request=InspectionCreateSerializer, responses={201: InspectionSerializer})
     def post(self, request: Request) -> Response:
         requester = get_user(request)
-        fields = validate_body(request, InspectionCreateSerializer)
+        fields = validate_input(InspectionCreateSerializer, request.data)
         enforce_rate_limit("inspection_request", requester.id)
         inspection = services.create_inspection(requester, **fields)
         return build_inspection_response(request, inspection.id, status.HTTP_201_CREATED)
@@ -84,7 +78,7 @@ class InspectionDetailView(APIView):
     @extend_schema(request=InspectionUpdateSerializer, responses=InspectionSerializer)
     def patch(self, request: Request, inspection_id: UUID) -> Response:
         inspection = get_visible_inspection(request, inspection_id)
-        fields = validate_body(request, InspectionUpdateSerializer)
+        fields = validate_input(InspectionUpdateSerializer, request.data)
         services.update_inspection(inspection, get_user(request), **fields)
         return build_inspection_response(request, inspection_id)
 
@@ -93,7 +87,7 @@ class InspectionCancelView(APIView):
     @extend_schema(request=InspectionCancelSerializer, responses=InspectionSerializer)
     def post(self, request: Request, inspection_id: UUID) -> Response:
         inspection = get_visible_inspection(request, inspection_id)
-        fields = validate_body(request, InspectionCancelSerializer)
+        fields = validate_input(InspectionCancelSerializer, request.data)
         services.cancel_inspection(inspection, get_user(request), **fields)
         return build_inspection_response(request, inspection_id)
 
@@ -105,7 +99,7 @@ class InspectionReportUploadView(APIView):
     @extend_schema(request=InspectionReportSerializer, responses=InspectionSerializer)
     def put(self, request: Request, inspection_id: UUID) -> Response:
         inspection = get_visible_inspection(request, inspection_id)
-        report_file = validate_body(request, InspectionReportSerializer)["file"]
+        report_file = validate_input(InspectionReportSerializer, request.data)["file"]
         services.attach_report(inspection, get_user(request), report_file.read())
         return build_inspection_response(request, inspection_id)
 

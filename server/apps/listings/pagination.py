@@ -6,6 +6,7 @@ from rest_framework.response import Response
 
 from apps.accounts.authentication import get_optional_user
 from apps.core.pagination import Keyset, KeysetPagination
+from apps.core.validation import validate_input
 from apps.geo.serializers import CoordinatesSerializer
 from apps.listings.geometry import Position, build_distance_expression
 from apps.listings.models import Listing
@@ -47,9 +48,8 @@ class NearbyPagination(ListingPagination):
     radius_km: int
 
     def paginate_queryset(self, queryset: Any, request: Request, view: Any = None) -> list[Any]:
-        coordinates = CoordinatesSerializer(data=request.query_params)
-        coordinates.is_valid(raise_exception=True)
-        origin = Position(**coordinates.validated_data)
+        coordinates = validate_input(CoordinatesSerializer, request.query_params)
+        origin = Position(**coordinates)
         self.radius_km = select_radius_km(queryset, origin)
 
         # In a dense area a small circle fills the page, and few rows need their distance sorted.

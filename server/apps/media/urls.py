@@ -1,10 +1,10 @@
 from django.urls import path
 
-from apps.media.views import MediaChunkView, MediaCreateView, MediaDetailView, MediaRestartView
+from apps.media import views
 
 urlpatterns = [
-    path("media", MediaCreateView.as_view()),
-    path("media/<uuid:pk>", MediaDetailView.as_view()),
-    path("media/<uuid:pk>/chunks", MediaChunkView.as_view()),
-    path("media/<uuid:pk>/restart", MediaRestartView.as_view()),
+    path("media", views.MediaCreateView.as_view()),
+    path("media/<uuid:media_id>", views.MediaDetailView.as_view()),
+    path("media/<uuid:media_id>/chunks", views.MediaChunkView.as_view()),
+    path("media/<uuid:media_id>/restart", views.MediaRestartView.as_view()),
 ]

@@ -11,6 +11,7 @@ from rest_framework.response import Response
 
 from apps.accounts.authentication import get_user
 from apps.core.throttling import enforce_rate_limit
+from apps.core.validation import validate_input
 from apps.media.models import Media
 from apps.media.serializers import ChunkQuerySerializer, MediaCreateSerializer, MediaSerializer
 from apps.media.services.upload import append_chunk, create_media, restart_upload
@@ -28,6 +29,7 @@ class ChunkParser(FileUploadParser):
 
 class UploaderMediaView(generics.GenericAPIView[Media]):
     serializer_class = MediaSerializer
+    lookup_url_kwarg = "media_id"
 
     def get_queryset(self) -> QuerySet[Media]:
         return Media.objects.filter(uploader=get_user(self.request))
@@ -40,10 +42,9 @@ class UploaderMediaView(generics.GenericAPIView[Media]):
 class MediaCreateView(UploaderMediaView):
     @extend_schema(request=MediaCreateSerializer, responses={201: MediaSerializer})
     def post(self, request: Request) -> Response:
-        serializer = MediaCreateSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
+        fields = validate_input(MediaCreateSerializer, request.data)
         self.throttle_upload()
-        media = create_media(uploader=get_user(request), **serializer.validated_data)
+        media = create_media(uploader=get_user(request), **fields)
         return Response(self.get_serializer(media).data, status=status.HTTP_201_CREATED)
 
 
@@ -59,13 +60,12 @@ class MediaChunkView(UploaderMediaView):
     )
     def post(self, request: Request, **_kwargs: Any) -> Response:
         media = self.get_object()
-        query = ChunkQuerySerializer(data=request.query_params)
-        query.is_valid(raise_exception=True)
+        query = validate_input(ChunkQuerySerializer, request.query_params)
         # DRF does not call the parser for an empty body.
         content: File[bytes] = request.FILES.get("file", ContentFile(b""))
         self.throttle_upload(content.size)
         with content:
-            media = append_chunk(media, offset=query.validated_data["offset"], content=content)
+            media = append_chunk(media, offset=query["offset"], content=content)
         return Response(self.get_serializer(media).data)
 
 

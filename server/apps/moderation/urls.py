@@ -6,5 +6,5 @@ urlpatterns = [
     path("abuse-reports", views.AbuseReportCreateView.as_view()),
     path("blocks", views.UserBlockListView.as_view()),
     path("blocks/<uuid:user_id>", views.UserBlockView.as_view()),
-    path("users/<uuid:pk>", views.PublicProfileView.as_view()),
+    path("users/<uuid:user_id>", views.PublicProfileView.as_view()),
 ]

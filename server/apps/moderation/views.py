@@ -53,3 +53,4 @@ class PublicProfileView(generics.RetrieveAPIView[User]):
     permission_classes = [AllowAny]
     queryset = User.objects.filter(is_active=True)
     serializer_class = PublicProfileSerializer
+    lookup_url_kwarg = "user_id"

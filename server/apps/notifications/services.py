@@ -4,6 +4,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from apps.accounts.models import AuthToken, User
+from apps.core.queueing import enqueue_on_commit
 from apps.notifications.models import DeviceToken, Notification, NotificationKind
 from apps.notifications.reminders import REMINDER_DELAY
 from apps.notifications.tasks import deliver_notification
@@ -33,8 +34,7 @@ def create_notification(
         created_at=now,
         reminder_due_at=now + REMINDER_DELAY,
     )
-    # A broker failure is only logged: `requeue_unpublished_notifications` retries from the row.
-    transaction.on_commit(lambda: deliver_notification.delay(notification_id), robust=True)
+    enqueue_on_commit(deliver_notification, notification_id)
     return notification
 
 

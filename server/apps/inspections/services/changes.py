@@ -1,10 +1,10 @@
 """The steps that every change to a request shares. Call them inside a transaction."""
 
-from django.db import transaction
 from django.utils import timezone
 
 from apps.accounts.models import User
 from apps.core.errors import ConflictError
+from apps.core.queueing import enqueue_on_commit
 from apps.inspections.models import InspectionRequest
 from apps.inspections.tasks import delete_report_file
 from apps.inspections.transitions import InspectionActor, can_transition
@@ -44,6 +44,6 @@ def save_with_history(inspection: InspectionRequest, acting_user: User | None) -
 def detach_report(inspection: InspectionRequest) -> None:
     """Clear the report fields, and delete the file after the commit."""
     if report_key := inspection.report_key:
-        transaction.on_commit(lambda: delete_report_file.delay(report_key), robust=True)
+        enqueue_on_commit(delete_report_file, report_key)
     inspection.report_key = ""
     inspection.report_size_bytes = None

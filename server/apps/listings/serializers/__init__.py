@@ -1,3 +1,0 @@
-from apps.listings.serializers.listing import ListingSerializer, ListingSummarySerializer
-
-__all__ = ["ListingSerializer", "ListingSummarySerializer"]

@@ -1,7 +1,7 @@
 import pytest
 
 from apps.listings.models import Listing
-from apps.listings.serializers import ListingSummarySerializer
+from apps.listings.serializers.listing import ListingSummarySerializer
 from apps.listings.services import add_favourite
 from apps.listings.tests.factories import ListingFactory
 from apps.media.tests.factories import MediaFactory

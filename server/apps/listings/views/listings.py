@@ -13,6 +13,7 @@ from rest_framework.views import APIView
 from apps.accounts.authentication import get_device_id, get_optional_user, get_user
 from apps.core.errors import UnprocessableError
 from apps.core.throttling import enforce_rate_limit
+from apps.core.validation import validate_input
 from apps.listings import services
 from apps.listings.filters import DEFAULT_SORT, ORDERING_BY_SORT, SortedListingFilterSet
 from apps.listings.models import Listing
@@ -52,10 +53,8 @@ class ListingListView(BaseSearchView, ListAPIView[Listing]):
     @extend_schema(request=ListingCreateSerializer, responses={201: ListingSerializer})
     def post(self, request: Request) -> Response:
         owner = get_user(request)
-        serializer = ListingCreateSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
+        fields = validate_input(ListingCreateSerializer, request.data)
         enforce_rate_limit("listing_creation", owner.id)
-        fields = serializer.validated_data
         media_ids = fields.pop("media_ids")
         listing = services.create_listing(owner, fields, media_ids)
         return build_listing_response(request, listing.id, status.HTTP_201_CREATED)
@@ -71,9 +70,8 @@ class ListingDetailView(APIView):
     @extend_schema(request=ListingUpdateSerializer, responses=ListingSerializer)
     def patch(self, request: Request, listing_id: UUID) -> Response:
         listing = get_owned_listing(request, listing_id)
-        serializer = ListingUpdateSerializer(data=request.data, partial=True)
-        serializer.is_valid(raise_exception=True)
-        services.update_listing(listing, **serializer.validated_data)
+        fields = validate_input(ListingUpdateSerializer, request.data, partial=True)
+        services.update_listing(listing, **fields)
         return build_listing_response(request, listing_id)
 
     @extend_schema(responses={204: None})

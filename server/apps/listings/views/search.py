@@ -8,6 +8,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from apps.accounts.authentication import get_optional_user
+from apps.core.validation import validate_input
 from apps.geo.serializers import CoordinatesSerializer
 from apps.listings.clustering import build_map_markers
 from apps.listings.filters import ListingFilterSet, MapFilterSet
@@ -60,10 +61,9 @@ class ListingMapView(BaseSearchView):
     @extend_schema(filters=True, parameters=[MapZoomSerializer])
     def get(self, request: Request) -> Response:
         filterset = self.build_filterset()
-        camera = MapZoomSerializer(data=request.query_params)
-        camera.is_valid(raise_exception=True)
+        camera = validate_input(MapZoomSerializer, request.query_params)
         viewport = filterset.form.cleaned_data["bbox"]
-        markers = build_map_markers(filterset.qs, viewport, camera.validated_data["zoom"])
+        markers = build_map_markers(filterset.qs, viewport, camera["zoom"])
         return Response(self.get_serializer(markers).data)
 
 

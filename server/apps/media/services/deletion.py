@@ -4,6 +4,7 @@ from celery import shared_task
 from django.db import transaction
 from django.db.models import Q, QuerySet
 
+from apps.core.queueing import enqueue_on_commit
 from apps.media.models import Media, MediaState, MediaTombstone
 from apps.media.storage import delete_chunks, delete_renditions
 
@@ -18,8 +19,7 @@ def delete_media(queryset: QuerySet[Media]) -> None:
         MediaTombstone(storage_id=media.storage_id) for media in locked_media
     )
     Media.objects.filter(id__in=[media.id for media in locked_media]).delete()
-    # A broker error must not fail the request: the task also runs periodically.
-    transaction.on_commit(delete_tombstoned_files.delay, robust=True)
+    enqueue_on_commit(delete_tombstoned_files)
 
 
 def delete_listing_media(listing_id: UUID) -> None:

@@ -12,8 +12,9 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
+from apps.core.locking import try_advisory_lock
+from apps.core.queueing import enqueue_on_commit
 from apps.media.errors import InvalidMediaError, MediaErrorCode
-from apps.media.locks import try_advisory_lock
 from apps.media.models import Media, MediaKind, MediaState
 from apps.media.renditions.output import RenditionMetadata
 from apps.media.renditions.photo import convert_photo
@@ -32,9 +33,7 @@ QUEUE_BY_KIND: dict[str, str] = {MediaKind.PHOTO: "default", MediaKind.VIDEO: "v
 
 def enqueue_processing(media: Media) -> None:
     _select_row(media).update(queued_at=timezone.now())
-    queue = QUEUE_BY_KIND[media.kind]
-    # A broker error must not fail the request: requeue_pending_media enqueues the task again.
-    transaction.on_commit(lambda: process_media.apply_async((media.id,), queue=queue), robust=True)
+    enqueue_on_commit(process_media, media.id, queue=QUEUE_BY_KIND[media.kind])
 
 
 @shared_task

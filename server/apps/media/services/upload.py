@@ -21,7 +21,7 @@ def create_media(
         defaults={"uploader": uploader, "kind": kind, "size_bytes": size_bytes},
     )
     if (media.uploader_id, media.kind, media.size_bytes) != (uploader.id, kind, size_bytes):
-        raise ConflictError("id_conflict", f"id {media.id} belongs to another upload")
+        raise ConflictError("id_conflict", f"id {media.id} belongs to another upload.")
     if is_created and size_bytes == 0:
         # No chunk will follow, so processing starts now and reports the file as unreadable.
         enqueue_processing(media)
@@ -66,10 +66,10 @@ def _lock_media(media: Media) -> Media:
 def _check_chunk(media: Media, offset: int, chunk_bytes: int) -> None:
     remaining_bytes = media.size_bytes - media.received_bytes
     if offset != media.received_bytes:
-        detail = f"offset {offset} does not match received_bytes {media.received_bytes}"
+        detail = f"offset {offset} does not match received_bytes {media.received_bytes}."
         raise ConflictError("offset_mismatch", detail)
     if media.state != MediaState.UPLOADING or remaining_bytes == 0:
-        raise ConflictError("upload_closed", f"media {media.id} accepts no more chunks")
+        raise ConflictError("upload_closed", f"media {media.id} accepts no more chunks.")
     if not 0 < chunk_bytes <= remaining_bytes:
-        detail = f"chunk size {chunk_bytes} is not between 1 and remaining_bytes {remaining_bytes}"
+        detail = f"chunk_bytes {chunk_bytes} is not from 1 to remaining_bytes {remaining_bytes}."
         raise UnprocessableError("invalid_chunk_size", detail)
