@@ -4,6 +4,7 @@ from django.urls import include, path
 admin.site.site_header = admin.site.site_title = "Laqta"
 admin.site.site_url = None
 
+handler400 = "apps.core.views.handle_bad_request"
 handler404 = "apps.core.views.handle_not_found"
 handler500 = "apps.core.views.handle_server_error"
 

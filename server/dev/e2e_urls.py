@@ -1,9 +1,9 @@
 from django.urls import include, path
 
-from config.urls import handler404, handler500
+from config.urls import handler400, handler404, handler500
 from dev.e2e_views import appoint_coordinator, copy_listing_media, reset_data
 
-__all__ = ["handler404", "handler500", "urlpatterns"]
+__all__ = ["handler400", "handler404", "handler500", "urlpatterns"]
 
 urlpatterns = [
     path("e2e/reset", reset_data),

@@ -1,9 +1,8 @@
 """What each client frame does. These functions block, so the consumer runs them in threads."""
 
 from collections.abc import Callable
-from uuid import UUID
 
-from rest_framework.exceptions import APIException, AuthenticationFailed, ValidationError
+from rest_framework.exceptions import APIException, AuthenticationFailed
 
 from apps.accounts.authentication import BearerTokenAuthentication
 from apps.accounts.models import AuthToken, User
@@ -16,7 +15,7 @@ from apps.chat.frame_serializers import (
 )
 from apps.chat.services import mark_messages_read, render_message_frame, send_message
 from apps.core.errors import UnprocessableError
-from apps.core.exception_handler import serialize_validation_error
+from apps.core.exception_handler import serialize_error
 from apps.core.validation import validate_input
 from apps.notifications.frames import render_frame, render_notification_frame
 from apps.notifications.models import Notification
@@ -58,7 +57,8 @@ def handle_frame(token_key: str, text: str | None) -> str | None:
         frame_id = frame.get_id()
         return FRAME_HANDLERS.get(frame.frame_type, _reject_unknown_type)(user, frame)
     except APIException as error:
-        return _render_error_frame(error, frame_id)
+        body = SocketErrorSerializer({"id": frame_id, **serialize_error(error)})
+        return render_frame("error", body.data)
 
 
 def _handle_message_send(user: User, frame: Frame) -> str | None:
@@ -77,14 +77,6 @@ def _handle_notification_ack(user: User, frame: Frame) -> None:
 
 def _reject_unknown_type(user: User, frame: Frame) -> None:
     raise UnprocessableError("unknown_frame_type", f"type must be one of {list(FRAME_HANDLERS)}.")
-
-
-def _render_error_frame(error: APIException, frame_id: UUID | None) -> str:
-    if isinstance(error, ValidationError):
-        body = serialize_validation_error(error)
-    else:
-        body = {"code": error.get_codes(), "detail": error.detail}
-    return render_frame("error", SocketErrorSerializer({"id": frame_id, **body}).data)
 
 
 FRAME_HANDLERS: dict[str, Callable[[User, Frame], str | None]] = {

@@ -28,3 +28,9 @@ class PayloadTooLargeError(ApiError):
 
 class UnprocessableError(ApiError):
     status_code = status.HTTP_422_UNPROCESSABLE_ENTITY
+
+
+class ServiceUnavailableError(ApiError):
+    status_code = status.HTTP_503_SERVICE_UNAVAILABLE
+    # DRF sends this attribute as Retry-After, in seconds.
+    wait = 5

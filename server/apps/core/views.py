@@ -16,6 +16,11 @@ class HealthView(APIView):
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
+def handle_bad_request(request: HttpRequest, exception: Exception) -> JsonResponse:
+    body = {"code": "bad_request", "detail": f"The request raised {type(exception).__name__}."}
+    return JsonResponse(body, status=status.HTTP_400_BAD_REQUEST)
+
+
 def handle_not_found(request: HttpRequest, exception: Exception) -> JsonResponse:
     body = {"code": "not_found", "detail": "No route matches the request path."}
     return JsonResponse(body, status=status.HTTP_404_NOT_FOUND)

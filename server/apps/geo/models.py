@@ -13,6 +13,9 @@ from django.core.validators import MaxValueValidator, MinValueValidator
 from apps.geo.geometry import WGS84_SRID
 from apps.geo.names import MAX_NAME_LENGTH
 
+MAX_CITY_ID_LENGTH = 40
+MAX_DISTRICT_ID_LENGTH = 120
+
 
 class CityQuerySet(models.QuerySet["City"]):
     def enabled(self) -> Self:
@@ -27,7 +30,7 @@ class CityQuerySet(models.QuerySet["City"]):
 
 
 class City(models.Model):
-    id = models.SlugField(primary_key=True, max_length=40)
+    id = models.SlugField(primary_key=True, max_length=MAX_CITY_ID_LENGTH)
     name_ar = models.CharField("Arabic name", max_length=MAX_NAME_LENGTH)
     name_en = models.CharField("English name", max_length=MAX_NAME_LENGTH)
     enabled = models.BooleanField(
@@ -51,7 +54,7 @@ class City(models.Model):
 
 
 class District(models.Model):
-    id = models.SlugField(primary_key=True, max_length=120)
+    id = models.SlugField(primary_key=True, max_length=MAX_DISTRICT_ID_LENGTH)
     city = models.ForeignKey(City, on_delete=models.PROTECT, related_name="districts")
     name_ar = models.CharField("Arabic name", max_length=MAX_NAME_LENGTH)
     name_en = models.CharField("English name", max_length=MAX_NAME_LENGTH)

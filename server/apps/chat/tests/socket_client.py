@@ -14,8 +14,8 @@ class SocketClient(WebsocketCommunicator):
     send_input = ApplicationCommunicator.send_input
     receive_output = ApplicationCommunicator.receive_output
 
-    def __init__(self):
-        super().__init__(application, "/ws")
+    def __init__(self, path="/ws"):
+        super().__init__(application, path)
 
     async def send_frame(self, frame_type, **data):
         await self.send_to(json.dumps({"type": frame_type, "data": data}, default=str))

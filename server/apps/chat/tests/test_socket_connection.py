@@ -10,7 +10,7 @@ from rest_framework.test import APIClient
 
 from apps.accounts.tokens import issue_token
 from apps.chat import consumers
-from apps.chat.tests.socket_client import TIMEOUT_SECONDS
+from apps.chat.tests.socket_client import TIMEOUT_SECONDS, SocketClient
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -111,3 +111,12 @@ async def test_database_failure_closes_socket_unacknowledged(
     await socket.send_message(conversation)
 
     assert await socket.receive_output(TIMEOUT_SECONDS) == {"type": "websocket.close", "code": 1013}
+
+
+async def test_unknown_path_is_refused():
+    socket = SocketClient("/unknown")
+
+    is_connected, _ = await socket.connect(TIMEOUT_SECONDS)
+    await socket.close()
+
+    assert not is_connected

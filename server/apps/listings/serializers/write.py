@@ -4,6 +4,7 @@ from django.core.validators import RegexValidator
 from rest_framework import serializers
 
 from apps.core.normalization import normalize_digits
+from apps.geo.models import MAX_CITY_ID_LENGTH, MAX_DISTRICT_ID_LENGTH
 from apps.listings import limits
 from apps.listings.models import Listing, ListingStatus
 
@@ -22,8 +23,8 @@ class AdLicenseNumberField(serializers.CharField):
 class ListingFieldsSerializer(serializers.ModelSerializer[Listing]):
     """Checks each field alone. apps.listings.rules checks the fields against each other."""
 
-    city_id = serializers.CharField()
-    district_id = serializers.CharField()
+    city_id = serializers.CharField(max_length=MAX_CITY_ID_LENGTH)
+    district_id = serializers.CharField(max_length=MAX_DISTRICT_ID_LENGTH)
     ad_license_number = AdLicenseNumberField(
         max_length=limits.MAX_AD_LICENSE_NUMBER_LENGTH,
         validators=[RegexValidator(r"^[0-9A-Za-z/-]*$")],

@@ -67,6 +67,8 @@ def test_create_accepts_values_at_the_limits(post_listing, fields):
         ({"lat": "nan"}, {"lat": ["invalid"]}),
         ({"adLicenseNumber": "<b>1</b>"}, {"adLicenseNumber": ["invalid"]}),
         ({"mediaIds": []}, {"mediaIds": ["photo_required"]}),
+        ({"cityId": "x" * 41}, {"cityId": ["max_length"]}),
+        ({"districtId": "x" * 121}, {"districtId": ["max_length"]}),
         ({"cityId": "unknown"}, {"cityId": ["pin_outside_city"]}),
     ],
 )
