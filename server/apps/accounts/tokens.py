@@ -27,6 +27,6 @@ def find_token(key: str) -> AuthToken | None:
 @transaction.atomic
 def revoke_tokens(tokens: QuerySet[AuthToken]) -> None:
     """Delete `tokens` with the device tokens that refer to them, and close their sockets."""
-    for token in tokens:
+    for token in tokens.select_for_update().order_by("id"):
         broadcast_on_commit(token.group_name, {"type": "token.revoked"})
     tokens.delete()

@@ -3,6 +3,7 @@ from uuid import UUID, uuid4
 from django.db import transaction
 from django.utils import timezone
 
+from apps.accounts.locking import lock_token
 from apps.accounts.models import AuthToken, User
 from apps.core.queueing import enqueue_on_commit
 from apps.notifications.models import DeviceToken, Notification, NotificationKind
@@ -49,6 +50,7 @@ def acknowledge_notification(recipient: User, notification_id: UUID) -> None:
 @transaction.atomic
 def register_device_token(auth_token: AuthToken, *, token: str, platform: str) -> None:
     """Bind `token` to `auth_token`, taking it from whoever used the device before."""
+    lock_token(auth_token)
     DeviceToken.objects.filter(auth_token=auth_token).exclude(token=token).delete()
     DeviceToken.objects.update_or_create(
         token=token,

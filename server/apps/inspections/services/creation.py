@@ -5,6 +5,7 @@ from django.db import IntegrityError, transaction
 from django.utils import timezone
 from rest_framework.exceptions import ValidationError
 
+from apps.accounts.locking import lock_active_user
 from apps.accounts.models import User
 from apps.core.errors import ConflictError, NotFoundError, UnprocessableError
 from apps.inspections.models import InspectionRequest
@@ -28,6 +29,7 @@ def create_inspection(
 ) -> InspectionRequest:
     """Submit a request, or return the one that `requester` created with `inspection_id`."""
     inspection_id = inspection_id or uuid4()
+    lock_active_user(requester)
     # The lock orders this call with its own repeat, and with the removal of the listing.
     listings = Listing.objects.visible_to(requester).select_for_update(no_key=True)
     listing = listings.filter(id=listing_id).first()

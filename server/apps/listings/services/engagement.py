@@ -7,6 +7,7 @@ from django.db import transaction
 from django.db.models import Exists, F, OuterRef
 from django.utils import timezone
 
+from apps.accounts.locking import lock_active_user
 from apps.accounts.models import User
 from apps.core.errors import ForbiddenError
 from apps.listings.models import Listing, ListingStatDay, ListingViewRecord
@@ -48,6 +49,7 @@ def record_view(listing: Listing, *, user: User | None, device_id: UUID | None) 
 def add_favourite(listing: Listing, user: User) -> None:
     if user.id == listing.owner_id:
         raise ForbiddenError("own_listing", "An owner cannot favourite their own listing.")
+    lock_active_user(user)
     lock_listing(listing)
     favourite, is_created = listing.favourites.get_or_create(user=user)
     if is_created:

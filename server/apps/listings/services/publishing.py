@@ -5,12 +5,13 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
+from apps.accounts.locking import lock_active_user
 from apps.accounts.models import User
 from apps.core.errors import ConflictError, NotFoundError
 from apps.listings import rules
 from apps.listings.models import Listing, ListingPurpose, ListingStatus
 from apps.listings.services.activation import synchronize_status
-from apps.listings.services.locking import lock_listing
+from apps.listings.services.locking import lock_listing, lock_listings
 from apps.listings.signals import listing_no_longer_for_sale
 from apps.media.services.attachment import attach_media
 
@@ -18,6 +19,7 @@ from apps.media.services.attachment import attach_media
 @transaction.atomic
 def create_listing(owner: User, fields: dict[str, Any], media_ids: list[UUID]) -> Listing:
     """Publish a listing. If the owner already has one with fields["id"], update that one."""
+    lock_active_user(owner)
     listing = Listing(owner=owner, status=ListingStatus.PROCESSING, **fields)
     # ON CONFLICT DO NOTHING: of concurrent requests with one id, the first inserts the row.
     Listing.objects.bulk_create([listing], ignore_conflicts=True)
@@ -36,6 +38,7 @@ def update_listing(
     **fields: Any,
 ) -> Listing:
     """Apply an owner's edit. `status` is paused to pause and active to resume."""
+    lock_active_user(listing.owner)
     lock_listing(listing)
     _ensure_editable(listing, expected_updated_at)
     was_for_sale = listing.purpose == ListingPurpose.SALE
@@ -64,8 +67,11 @@ def update_listing(
     return listing
 
 
+@transaction.atomic
 def pause_owner_listings(owner: User) -> None:
-    Listing.objects.owned_by(owner).update(status=ListingStatus.PAUSED, updated_at=timezone.now())
+    listings = Listing.objects.owned_by(owner)
+    lock_listings(listings)
+    listings.update(status=ListingStatus.PAUSED, updated_at=timezone.now())
 
 
 def _ensure_editable(listing: Listing, expected_updated_at: datetime | None) -> None:

@@ -4,7 +4,7 @@ from django.utils import timezone
 from apps.accounts.models import User
 from apps.listings.models import Listing, ListingPurpose, ListingStatus, ListingViewRecord
 from apps.listings.services.engagement import remove_all_favourites
-from apps.listings.services.locking import lock_listing
+from apps.listings.services.locking import lock_listing, lock_listings
 from apps.listings.signals import listing_no_longer_for_sale
 from apps.media.services.deletion import delete_listing_media, delete_media
 
@@ -22,9 +22,7 @@ def remove_listing(listing: Listing) -> None:
 def erase_user_listing_data(user: User) -> None:
     """Remove the user's listings, media, favourites and view records, and the texts they wrote."""
     listing_ids = user.listings.values("id").union(user.favourites.values("listing_id"))
-    # One pass in id order: concurrent erasures then take their row locks without a deadlock.
-    affected_listings = Listing.objects.filter(id__in=listing_ids).order_by("id")
-    list(affected_listings.select_for_update(no_key=True).values("id"))
+    lock_listings(Listing.objects.filter(id__in=listing_ids))
 
     delete_media(user.uploaded_media.all())
     _mark_removed(list(Listing.objects.owned_by(user)))

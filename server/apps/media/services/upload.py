@@ -4,6 +4,7 @@ from django.core.files import File
 from django.db import transaction
 from django.shortcuts import get_object_or_404
 
+from apps.accounts.locking import lock_active_user
 from apps.accounts.models import User
 from apps.core.errors import ConflictError, UnprocessableError
 from apps.media.models import Media, MediaState, MediaTombstone
@@ -16,15 +17,15 @@ def create_media(
     *, uploader: User, kind: str, size_bytes: int, media_id: UUID | None = None
 ) -> Media:
     """Start an upload. A repeated call returns the existing media, with its received_bytes."""
+    lock_active_user(uploader)
     media, is_created = Media.objects.get_or_create(
         id=media_id or uuid4(),
         defaults={"uploader": uploader, "kind": kind, "size_bytes": size_bytes},
     )
     if (media.uploader_id, media.kind, media.size_bytes) != (uploader.id, kind, size_bytes):
         raise ConflictError("id_conflict", f"id {media.id} belongs to another upload.")
-    if is_created and size_bytes == 0:
-        # No chunk will follow, so processing starts now and reports the file as unreadable.
-        enqueue_processing(media)
+    if is_created:
+        _enqueue_if_received(media)
     return media
 
 
@@ -36,8 +37,7 @@ def append_chunk(media: Media, *, offset: int, content: "File[bytes]") -> Media:
     save_chunk(media, offset, content)
     media.received_bytes += content.size
     media.save(update_fields=["received_bytes", "updated_at"])
-    if media.received_bytes == media.size_bytes:
-        enqueue_processing(media)
+    _enqueue_if_received(media)
     return media
 
 
@@ -55,7 +55,14 @@ def restart_upload(media: Media) -> Media:
         media.attempt_count = 0
         media.queued_at = None
         media.save()
+        _enqueue_if_received(media)
     return media
+
+
+def _enqueue_if_received(media: Media) -> None:
+    """An empty file is received without any chunk. Processing then reports it as unreadable."""
+    if media.received_bytes == media.size_bytes:
+        enqueue_processing(media)
 
 
 def _lock_media(media: Media) -> Media:

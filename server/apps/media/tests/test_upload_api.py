@@ -113,6 +113,16 @@ def test_restarted_media_accepts_a_new_upload(user, user_client):
     assert (media.state, media.error_code) == ("ready", "")
 
 
+def test_restarted_empty_file_fails_again(user, user_client):
+    media = MediaFactory(uploader=user, failed=True, size_bytes=0)
+
+    user_client.post(f"/media/{media.id}/restart")
+    process_media(media.id)
+
+    media.refresh_from_db()
+    assert media.state == "failed"
+
+
 def test_restart_leaves_ready_media_unchanged(user, user_client):
     media = MediaFactory(uploader=user)
 

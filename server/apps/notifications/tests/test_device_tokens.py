@@ -1,5 +1,12 @@
+from functools import partial
+
+import pytest
+
 from apps.accounts.tests.factories import UserFactory
+from apps.accounts.tokens import find_token, issue_token
+from apps.core.tests.concurrency import run_concurrently
 from apps.notifications.models import DeviceToken
+from apps.notifications.services import register_device_token
 
 
 def register_token(client, token="installation", platform="ios"):
@@ -54,3 +61,12 @@ def test_sign_out_deletes_device_token(user_client):
     user_client.post("/auth/sign-out")
 
     assert not DeviceToken.objects.exists()
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_registrations_of_one_device_leave_one_token(user):
+    register = partial(register_device_token, find_token(issue_token(user)), platform="ios")
+
+    run_concurrently([partial(register, token=str(index)) for index in range(8)])
+
+    assert DeviceToken.objects.count() == 1
