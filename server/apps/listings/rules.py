@@ -3,8 +3,8 @@
 from django.conf import settings
 from rest_framework.exceptions import ErrorDetail, ValidationError
 
-from apps.geo.errors import AreaNotCoveredError
 from apps.geo.models import City, District
+from apps.geo.resolution import resolve_district
 from apps.listings.choices import TYPES_WITHOUT_BEDROOMS, ListingPurpose
 from apps.listings.models import Listing
 
@@ -35,11 +35,10 @@ def validate_fields(listing: Listing) -> None:
 
 
 def validate_placement(listing: Listing) -> None:
+    # Raises AreaNotCoveredError for exactly the pins that GET /geo/resolve refuses.
+    resolve_district(lat=listing.lat, lng=listing.lng)
     cities = City.objects.enabled().covering(lat=listing.lat, lng=listing.lng)
-    covering_city_ids = set(cities.values_list("id", flat=True))
-    if not covering_city_ids:
-        raise AreaNotCoveredError(lat=listing.lat, lng=listing.lng)
-    if listing.city_id not in covering_city_ids:
+    if not cities.filter(id=listing.city_id).exists():
         message = f"lat {listing.lat}, lng {listing.lng} is outside city {listing.city_id}."
         raise ValidationError({"city_id": message}, "pin_outside_city")
     if not District.objects.filter(id=listing.district_id, city_id=listing.city_id).exists():

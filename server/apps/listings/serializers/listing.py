@@ -11,11 +11,13 @@ from apps.media.serializers import MediaCoverSerializer, MediaSerializer
 
 
 class VisibleMediaSerializer(serializers.ListSerializer[Media]):
-    """All of a listing's media for its owner; only the ready media for anyone else."""
+    """All media for the owner. Others get the ready media, or the cover of a hidden listing."""
 
     def get_attribute(self, instance: Any) -> Any:
-        is_owner = instance.owner_id == self.context["request"].user.pk
-        return instance.media.all() if is_owner else instance.get_ready_media()
+        if instance.owner_id == self.context["request"].user.pk:
+            return instance.media.all()
+        is_active = instance.status == ListingStatus.ACTIVE
+        return instance.get_ready_media() if is_active else instance.cover_photos
 
 
 class BaseListingSerializer(ReadOnlyModelSerializer[Listing]):

@@ -103,6 +103,15 @@ def test_create_rejects_pin_in_disabled_city(post_listing):
     assert post_listing().json()["code"] == "area_not_covered"
 
 
+def test_create_rejects_pin_in_disabled_city_inside_an_enabled_one(post_listing):
+    district = DistrictFactory(bbox=[39.0, 21.3, 39.1, 21.4])
+    DistrictFactory(city__enabled=False, bbox=[39.19, 21.49, 39.21, 21.51])
+
+    response = post_listing(cityId=district.city_id, districtId=district.id, lat=21.5, lng=39.2)
+
+    assert response.json()["code"] == "area_not_covered"
+
+
 def test_create_rejects_district_of_another_city(post_listing):
     response = post_listing(districtId=DistrictFactory().id)
 

@@ -14,6 +14,7 @@ from apps.listings.services import (
 )
 from apps.listings.tests.factories import ListingFactory
 from apps.listings.tests.responses import fetch_all_results, get_ids, get_result_ids
+from apps.media.tests.factories import MediaFactory
 
 
 @pytest.fixture
@@ -81,6 +82,17 @@ def test_unavailable_favourite_is_listed_without_details(favourite_listing, user
 
     assert (result["status"], result["description"]) == (status, "")
     assert result["lat"] != favourite_listing.lat
+
+
+def test_paused_favourite_discloses_only_its_cover(favourite_listing, user_client):
+    MediaFactory(listing=favourite_listing, order=0, video=True)
+    cover = MediaFactory(listing=favourite_listing, order=1)
+    MediaFactory(listing=favourite_listing, order=2)
+    Listing.objects.update(status="paused")
+
+    [result] = user_client.get("/favourites").json()["results"]
+
+    assert [media["id"] for media in result["media"]] == [str(cover.id)]
 
 
 def test_removed_listing_can_be_unfavourited(favourite_listing, user_client):
