@@ -1,23 +1,17 @@
 from typing import Any
 
 from django.contrib import admin
-from django.http import HttpRequest
 
+from apps.core.admin import ChangeOnlyModelAdmin
 from apps.geo.models import City, District
 
 
-class ImportedModelAdmin(admin.ModelAdmin[Any]):
+class ImportedModelAdmin(ChangeOnlyModelAdmin[Any]):
     """Rows come from import_districts, with their boundaries, and listings refer to them."""
 
     readonly_fields = ["id", "bbox"]
     search_fields = ["id", "name_ar", "name_en"]
     ordering = ["id"]
-
-    def has_add_permission(self, request: HttpRequest) -> bool:
-        return False
-
-    def has_delete_permission(self, request: HttpRequest, obj: Any = None) -> bool:
-        return False
 
 
 @admin.register(City)

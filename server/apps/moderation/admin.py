@@ -7,13 +7,14 @@ from django.http import HttpRequest
 from django.utils.html import format_html
 
 from apps.accounts.models import User
+from apps.core.admin import ChangeOnlyModelAdmin
 from apps.core.errors import ApiError
 from apps.moderation import services
 from apps.moderation.models import AbuseReport
 
 
 @admin.register(AbuseReport)
-class AbuseReportAdmin(admin.ModelAdmin[AbuseReport]):
+class AbuseReportAdmin(ChangeOnlyModelAdmin[AbuseReport]):
     """The moderation queue. A report is evidence, so only the actions change it."""
 
     list_display = ["created_at", "status", "reason", "notes", "reported_user", "get_listing_link"]
@@ -28,12 +29,6 @@ class AbuseReportAdmin(admin.ModelAdmin[AbuseReport]):
         "get_reported_messages",
     ]
     actions = ["remove_listings", "suspend_users", "dismiss_reports"]
-
-    def has_add_permission(self, request: HttpRequest) -> bool:
-        return False
-
-    def has_delete_permission(self, request: HttpRequest, obj: AbuseReport | None = None) -> bool:
-        return False
 
     @admin.display(description="Listing")
     def get_listing_link(self, report: AbuseReport) -> str | None:

@@ -11,6 +11,7 @@ RATE_LIMITS: dict[str, str | None] = {
     "code_request_identifier": "5/hour",
     "code_request": "120/hour",
     "code_verification": "600/hour",
+    "admin_sign_in": "30/hour",
     "phone_lookup": "120/hour",
     "listing_view": "3000/hour",
     "uploaded_bytes": "20_000_000_000/day",

@@ -1,6 +1,7 @@
 import pytest
 from django.core.management import call_command
 
+from apps.accounts.models import User
 from apps.accounts.services import deactivate_user
 
 
@@ -34,3 +35,17 @@ def test_staff_lifts_suspension(admin_client, user, sign_in):
     )
 
     assert sign_in(user.email).status_code == 200
+
+
+def test_correct_password_is_refused_past_the_attempt_limit(client, set_rate_limit):
+    set_rate_limit("admin_sign_in", "1/hour")
+    staff = User.objects.create_superuser("staff@example.com", "correct")
+    client.post("/admin/login/", {"username": staff.email, "password": "wrong"})
+
+    response = client.post("/admin/login/", {"username": staff.email, "password": "correct"})
+
+    assert "Too many attempts" in response.text
+
+
+def test_staff_cannot_delete_a_user_row(admin_client, user):
+    assert admin_client.get(f"/admin/accounts/user/{user.id}/delete/").status_code == 403
