@@ -12,6 +12,7 @@ from django.urls import reverse
 from apps.core.errors import ForbiddenError, PayloadTooLargeError, UnprocessableError
 from apps.inspections.models import InspectionRequest
 
+REPORT_ROOT = "reports/"
 REPORT_LINK_LIFETIME = timedelta(minutes=5)
 # PDF readers accept the header and the end-of-file marker this far from each end of a file.
 PDF_MARKER_WINDOW_BYTES = 1024
@@ -28,7 +29,7 @@ def save_report_file(content: bytes) -> str:
         raise UnprocessableError("report_not_pdf", "file has no %PDF- header.")
     if b"%%EOF" not in content.rstrip(b"\0\t\r\n ")[-PDF_MARKER_WINDOW_BYTES:]:
         raise UnprocessableError("report_truncated", "file does not end with %%EOF.")
-    return storages["private"].save(f"reports/{uuid4()}.pdf", ContentFile(content))
+    return storages["private"].save(f"{REPORT_ROOT}{uuid4()}.pdf", ContentFile(content))
 
 
 def build_report_path(inspection: InspectionRequest) -> str:

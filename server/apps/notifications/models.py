@@ -40,6 +40,9 @@ class NotificationQuerySet(models.QuerySet["Notification"]):
     def unpublished(self) -> Self:
         return self.unacknowledged().filter(published_at=None)
 
+    def due_for_reminder(self) -> Self:
+        return self.filter(reminder_due_at__lte=timezone.now())
+
     def pending(self) -> Self:
         """Unacknowledged notifications, reduced to the newest one of each `collapse_key`."""
         newer_notifications = Notification.objects.filter(

@@ -1,48 +1,49 @@
 """Reminders: the email or SMS sent for a notification that no device acknowledged."""
 
 from datetime import timedelta
+from uuid import UUID
 
-from django.db import transaction
 from django.utils import timezone
 
 from apps.accounts.models import User
+from apps.core.locking import try_advisory_lock
 from apps.core.messaging import can_send_to, send_text
 from apps.notifications.models import Notification, NotificationKind
 from apps.notifications.texts import LocalizedText
 
 REMINDER_DELAY = timedelta(minutes=10)
 MIN_REMINDER_INTERVAL = timedelta(days=1)
-REMINDER_BATCH_SIZE = 1000
+REMINDER_RETRY_DELAY = timedelta(minutes=10)
+MAX_REMINDER_AGE = timedelta(hours=6)
 
 SUBJECT = LocalizedText(ar="لديك تنبيه جديد في لقطة", en="You have a new notification on Laqta")
 NEW_MESSAGE_BODY = LocalizedText(ar="لديك رسالة جديدة.", en="You have a new message.")
 FOOTER = LocalizedText(ar="افتح تطبيق لقطة للاطلاع.", en="Open Laqta to see more.")
 
 
-@transaction.atomic
-def claim_due_reminders() -> list[Notification]:
-    """Mark the due notifications as handled, and return those whose reminder must be sent."""
-    now = timezone.now()
-    due_notifications = (
-        Notification.objects.filter(reminder_due_at__lte=now)
-        .select_related("recipient")
-        .select_for_update(of=["self"])
-        .order_by("reminder_due_at")
-    )
-    claimed_notifications = []
-    for notification in due_notifications[:REMINDER_BATCH_SIZE]:
-        if _get_address(notification.recipient) and not _has_recent_reminder(notification):
-            notification.reminded_at = now
-            claimed_notifications.append(notification)
-        notification.reminder_due_at = None
-        notification.save(update_fields=["reminded_at", "reminder_due_at"])
-    return claimed_notifications
+def postpone_reminder(notification_id: UUID) -> bool:
+    """Schedule the next attempt, which recovers a failed or lost one. Return whether it was due."""
+    notifications = Notification.objects.due_for_reminder().filter(id=notification_id)
+    return notifications.update(reminder_due_at=timezone.now() + REMINDER_RETRY_DELAY) > 0
 
 
-def send_reminder(notification: Notification) -> None:
-    address = _get_address(notification.recipient)
-    if address is None:
-        return
+def settle_reminder(notification: Notification) -> None:
+    """Send the reminder if one is warranted, and schedule no further attempt."""
+    row = Notification.objects.filter(id=notification.id)
+    # The lock keeps two workers from reminding of one conversation at the same time.
+    lock_name = f"reminder:{notification.recipient_id}:{notification.collapse_key}"
+    with try_advisory_lock(lock_name) as is_acquired:
+        if not is_acquired:
+            return
+        address = _get_address(notification.recipient)
+        is_current = notification.created_at > timezone.now() - MAX_REMINDER_AGE
+        if address and is_current and not _has_recent_reminder(notification):
+            _send_reminder(notification, address)
+            row.update(reminded_at=timezone.now())
+        row.update(reminder_due_at=None)
+
+
+def _send_reminder(notification: Notification, address: str) -> None:
     locale = notification.recipient.locale
     # The text of a chat message never leaves the app.
     is_message = notification.kind == NotificationKind.MESSAGE

@@ -6,7 +6,7 @@ from django.utils import timezone
 
 from apps.notifications.frames import publish_frame, render_notification_frame
 from apps.notifications.models import Notification
-from apps.notifications.reminders import claim_due_reminders, send_reminder
+from apps.notifications.reminders import postpone_reminder, settle_reminder
 
 PUBLICATION_TIMEOUT = timedelta(seconds=30)
 RETENTION_PERIOD = timedelta(days=30)
@@ -32,14 +32,16 @@ def requeue_unpublished_notifications() -> None:
 
 @shared_task
 def queue_due_reminders() -> None:
-    for notification in claim_due_reminders():
-        deliver_reminder.delay(notification.id)
+    notifications = Notification.objects.due_for_reminder().order_by("reminder_due_at")
+    for notification_id in notifications.values_list("id", flat=True):
+        if postpone_reminder(notification_id):
+            deliver_reminder.delay(notification_id)
 
 
-@shared_task(autoretry_for=(OSError,), retry_backoff=30, max_retries=6)
+@shared_task
 def deliver_reminder(notification_id: UUID) -> None:
     if notification := Notification.objects.unacknowledged().filter(id=notification_id).first():
-        send_reminder(notification)
+        settle_reminder(notification)
 
 
 @shared_task

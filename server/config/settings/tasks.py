@@ -13,34 +13,20 @@ CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_REJECT_ON_WORKER_LOST = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_TIMEZONE = TIME_ZONE
+
+_INTERVAL_BY_TASK = {
+    "apps.accounts.tasks.delete_stale_codes": timedelta(hours=1),
+    "apps.inspections.tasks.delete_orphaned_reports": timedelta(hours=1),
+    "apps.listings.tasks.delete_expired_view_records": timedelta(hours=1),
+    "apps.media.services.deletion.delete_tombstoned_files": timedelta(minutes=5),
+    "apps.media.services.expiry.expire_media": timedelta(hours=1),
+    "apps.media.services.processing.requeue_pending_media": timedelta(seconds=20),
+    "apps.notifications.tasks.delete_expired_notifications": timedelta(hours=1),
+    "apps.notifications.tasks.queue_due_reminders": timedelta(minutes=1),
+    "apps.notifications.tasks.requeue_unpublished_notifications": timedelta(seconds=30),
+}
 CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
-    "delete-stale-codes": {"task": "apps.accounts.tasks.delete_stale_codes", "schedule": 3600},
-    "delete_expired_view_records": {
-        "task": "apps.listings.tasks.delete_expired_view_records",
-        "schedule": timedelta(hours=1),
-    },
-    "requeue_unpublished_notifications": {
-        "task": "apps.notifications.tasks.requeue_unpublished_notifications",
-        "schedule": timedelta(seconds=30),
-    },
-    "queue_due_reminders": {
-        "task": "apps.notifications.tasks.queue_due_reminders",
-        "schedule": timedelta(minutes=1),
-    },
-    "delete_expired_notifications": {
-        "task": "apps.notifications.tasks.delete_expired_notifications",
-        "schedule": timedelta(hours=1),
-    },
-    "requeue_pending_media": {
-        "task": "apps.media.services.processing.requeue_pending_media",
-        "schedule": timedelta(seconds=20),
-    },
-    "delete_tombstoned_files": {
-        "task": "apps.media.services.deletion.delete_tombstoned_files",
-        "schedule": timedelta(minutes=5),
-    },
-    "expire_media": {
-        "task": "apps.media.services.expiry.expire_media",
-        "schedule": timedelta(hours=1),
-    },
+    # A run expires when the next is due, so that runs do not accumulate behind a backlog.
+    task: {"task": task, "schedule": interval, "options": {"expires": interval.total_seconds()}}
+    for task, interval in _INTERVAL_BY_TASK.items()
 }

@@ -1,11 +1,13 @@
 from datetime import timedelta
+from unittest.mock import patch
 
 import pytest
 from django.utils import timezone
 
 from apps.notifications.models import NotificationKind
+from apps.notifications.reminders import MAX_REMINDER_AGE, REMINDER_RETRY_DELAY
 from apps.notifications.services import acknowledge_notification
-from apps.notifications.tasks import queue_due_reminders
+from apps.notifications.tasks import deliver_reminder, queue_due_reminders
 from apps.notifications.tests.factories import NotificationFactory
 
 
@@ -103,3 +105,40 @@ def test_conversation_is_reminded_once_a_day(mailoutbox, user, elapsed_hours, ex
     queue_due_reminders()
 
     assert len(mailoutbox) == expected_count
+
+
+def queue_after_retry_delay():
+    with patch.object(timezone, "now", return_value=timezone.now() + REMINDER_RETRY_DELAY):
+        queue_due_reminders()
+
+
+def test_reminder_lost_with_the_broker_is_sent_later(mailoutbox):
+    create_due_notification()
+    with patch.object(deliver_reminder, "delay"):
+        queue_due_reminders()
+
+    queue_after_retry_delay()
+
+    assert len(mailoutbox) == 1
+
+
+def test_reminder_refused_by_the_mail_server_is_sent_later(mailoutbox):
+    create_due_notification()
+    with (
+        patch("apps.notifications.reminders.send_text", side_effect=ConnectionError),
+        pytest.raises(ConnectionError),
+    ):
+        queue_due_reminders()
+
+    queue_after_retry_delay()
+
+    assert len(mailoutbox) == 1
+
+
+def test_stale_reminder_is_abandoned(mailoutbox):
+    notification = create_due_notification(created_at=timezone.now() - MAX_REMINDER_AGE)
+
+    queue_due_reminders()
+
+    notification.refresh_from_db()
+    assert (mailoutbox, notification.reminder_due_at) == ([], None)
