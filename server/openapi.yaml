@@ -156,13 +156,13 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
-  /cities/{id}/districts:
+  /cities/{city_id}/districts:
     get:
       operationId: cities_districts_list
       description: Districts of an enabled city.
       parameters:
       - in: path
-        name: id
+        name: cityId
         schema:
           type: string
         required: true
@@ -231,12 +231,12 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
-  /conversations/{id}:
+  /conversations/{conversation_id}:
     get:
       operationId: conversations_retrieve
       parameters:
       - in: path
-        name: id
+        name: conversationId
         schema:
           type: string
           format: uuid
@@ -254,21 +254,21 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
-  /conversations/{id}/messages:
+  /conversations/{conversation_id}/messages:
     get:
       operationId: conversations_messages_list
       parameters:
+      - in: path
+        name: conversationId
+        schema:
+          type: string
+          format: uuid
+        required: true
       - name: cursor
         in: query
         required: false
         schema:
           type: string
-      - in: path
-        name: id
-        schema:
-          type: string
-          format: uuid
-        required: true
       tags:
       - conversations
       security:
@@ -1313,13 +1313,13 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
-  /media/{id}:
+  /media/{media_id}:
     get:
       operationId: media_retrieve
       description: Return the upload offset and processing state of the caller's media.
       parameters:
       - in: path
-        name: id
+        name: mediaId
         schema:
           type: string
           format: uuid
@@ -1337,12 +1337,12 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
-  /media/{id}/chunks:
+  /media/{media_id}/chunks:
     post:
       operationId: media_chunks_create
       parameters:
       - in: path
-        name: id
+        name: mediaId
         schema:
           type: string
           format: uuid
@@ -1373,14 +1373,14 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
-  /media/{id}/restart:
+  /media/{media_id}/restart:
     post:
       operationId: media_restart_create
       description: Reopen failed media at offset 0. Media in another state is returned
         unchanged.
       parameters:
       - in: path
-        name: id
+        name: mediaId
         schema:
           type: string
           format: uuid
@@ -1398,12 +1398,12 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
-  /users/{id}:
+  /users/{user_id}:
     get:
       operationId: users_retrieve
       parameters:
       - in: path
-        name: id
+        name: userId
         schema:
           type: string
           format: uuid
@@ -2176,9 +2176,11 @@ components:
         cityId:
           type: string
           minLength: 1
+          maxLength: 40
         districtId:
           type: string
           minLength: 1
+          maxLength: 120
         lat:
           type: number
           format: double
@@ -3019,9 +3021,11 @@ components:
         cityId:
           type: string
           minLength: 1
+          maxLength: 40
         districtId:
           type: string
           minLength: 1
+          maxLength: 120
         lat:
           type: number
           format: double

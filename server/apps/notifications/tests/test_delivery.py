@@ -53,7 +53,9 @@ def test_reminder_is_due_after_ten_minutes(notify_user, user):
 
 
 def test_notification_is_stored_while_broker_is_down(notify_user, user, monkeypatch):
-    monkeypatch.setattr(tasks.deliver_notification, "delay", Mock(side_effect=OperationalError))
+    monkeypatch.setattr(
+        tasks.deliver_notification, "apply_async", Mock(side_effect=OperationalError)
+    )
 
     notification = notify_user(user)
 
