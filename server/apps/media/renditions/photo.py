@@ -23,8 +23,7 @@ def convert_photo(source_path: Path, output_directory: Path) -> RenditionMetadat
     photo = _convert_to_srgb(_decode_downscaled(source_path))
     # Pillow would copy entries such as the JPEG comment, which can hold a location.
     photo.info.clear()
-    thumbnail = photo.copy()
-    thumbnail.thumbnail((THUMBNAIL_MAX_EDGE, THUMBNAIL_MAX_EDGE), Image.Resampling.LANCZOS)
+    thumbnail = _downscale_image(photo, THUMBNAIL_MAX_EDGE)
 
     for image, filename in ((photo, PHOTO_FILENAME), (thumbnail, THUMBNAIL_FILENAME)):
         image.save(output_directory / filename, quality=JPEG_QUALITY, optimize=True)
@@ -42,13 +41,19 @@ def _decode_downscaled(source_path: Path) -> Image.Image:
             # A JPEG then decodes at a fraction of its size, which saves time and memory.
             reduction = max(1, max(source.size) // PHOTO_MAX_EDGE)
             source.draft(None, (source.width // reduction or 1, source.height // reduction or 1))
-            image = _convert_to_8_bit_channels(source)
-            image.thumbnail((PHOTO_MAX_EDGE, PHOTO_MAX_EDGE), Image.Resampling.LANCZOS)
+            image = _downscale_image(_convert_to_8_bit_channels(source), PHOTO_MAX_EDGE)
             return ImageOps.exif_transpose(image)
     except Image.DecompressionBombError as error:
         raise InvalidMediaError(MediaErrorCode.RESOLUTION_TOO_HIGH, str(error)) from error
     except (OSError, EOFError, SyntaxError, ValueError) as error:
         raise InvalidMediaError(MediaErrorCode.UNREADABLE_FILE, str(error)) from error
+
+
+def _downscale_image(image: Image.Image, max_edge: int) -> Image.Image:
+    # Image.thumbnail would round the short edge of a very narrow image down to zero.
+    factor = min(1, max_edge / max(image.size))
+    width, height = (max(1, round(edge * factor)) for edge in image.size)
+    return image.resize((width, height), Image.Resampling.LANCZOS, reducing_gap=2)
 
 
 def _convert_to_8_bit_channels(image: Image.Image) -> Image.Image:

@@ -83,6 +83,7 @@ def _build_filter_graph(probe: VideoProbe) -> str:
     shared_filters = [
         f"fps={min(probe.frame_rate or MAX_FRAME_RATE, MAX_FRAME_RATE)}",
         EVEN_SIZE_FILTER,
+        _build_missing_color_tags(probe),
         _build_bt709_scaling(probe),
         "format=yuv420p,setsar=1,sidedata=delete",
         "split=3[standard][low_source][poster_source]",
@@ -94,15 +95,23 @@ def _build_filter_graph(probe: VideoProbe) -> str:
     )
 
 
+def _build_missing_color_tags(probe: VideoProbe) -> str:
+    """Return a filter that tags untagged video as players interpret it."""
+    if probe.has_color_matrix:
+        return "null"
+    if probe.is_hdr:
+        return "setparams=colorspace=bt2020nc:color_primaries=bt2020"
+    matrix = "bt709" if min(probe.width, probe.height) >= HD_SHORT_EDGE else "smpte170m"
+    return f"setparams=colorspace={matrix}"
+
+
 def _build_bt709_scaling(probe: VideoProbe) -> str:
     scaling = _build_scaling(STANDARD_RENDITION, probe)
     if probe.is_hdr:
         return f"{scaling},{TONE_MAPPING_FILTERS}"
-    if probe.has_color_matrix:
-        return f"{scaling}:m=bt709:r=tv"
-    # Players choose the matrix of untagged video by its size.
-    matrix = "bt709" if min(probe.width, probe.height) >= HD_SHORT_EDGE else "smpte170m"
-    return f"setparams=colorspace={matrix},{scaling}:m=bt709:r=tv"
+    # Converting primaries is slow, and those of BT.601 barely differ from those of BT.709.
+    gamut_conversion = ":tin=bt709:t=bt709:p=bt709" if probe.is_wide_gamut else ""
+    return f"{scaling}:m=bt709:r=tv{gamut_conversion}"
 
 
 def _build_scaling(rendition: VideoRendition, probe: VideoProbe) -> str:

@@ -10,6 +10,7 @@ from apps.media.renditions.ffmpeg import run_ffprobe
 # An iPhone's default audio stream can be spatial audio, for which ffmpeg has no decoder.
 AUDIO_CODEC_PREFIXES = ("aac", "opus", "vorbis", "mp3", "pcm_", "amr_", "ac3", "eac3", "alac")
 HDR_TRANSFERS = ("arib-std-b67", "smpte2084")
+WIDE_GAMUT_PRIMARIES = ("smpte431", "smpte432", "bt2020")
 
 
 @dataclass(frozen=True)
@@ -24,6 +25,7 @@ class VideoProbe:
     duration_seconds: float | None
     has_color_matrix: bool
     is_hdr: bool
+    is_wide_gamut: bool
 
 
 def probe_video(source_path: Path) -> VideoProbe:
@@ -41,8 +43,9 @@ def probe_video(source_path: Path) -> VideoProbe:
         height=height,
         frame_rate=_parse_ratio(video_stream["r_frame_rate"]),
         duration_seconds=float(duration) if duration else None,
-        has_color_matrix=video_stream.get("color_space") not in (None, "reserved"),
+        has_color_matrix=_has_color_matrix(video_stream),
         is_hdr=video_stream.get("color_transfer") in HDR_TRANSFERS,
+        is_wide_gamut=video_stream.get("color_primaries") in WIDE_GAMUT_PRIMARIES,
     )
 
 
@@ -56,6 +59,13 @@ def _is_video_stream(stream: dict[str, Any]) -> bool:
 
 def _is_decodable_audio_stream(stream: dict[str, Any]) -> bool:
     return str(stream.get("codec_name")).startswith(AUDIO_CODEC_PREFIXES)
+
+
+def _has_color_matrix(stream: dict[str, Any]) -> bool:
+    matrix = stream.get("color_space")
+    # An encoder that leaves the tag at zero declares the RGB matrix for YUV pixels.
+    is_mistagged = matrix == "gbr" and stream.get("pix_fmt", "").startswith("yuv")
+    return matrix not in (None, "reserved") and not is_mistagged
 
 
 def _get_display_size(stream: dict[str, Any]) -> tuple[int, int]:

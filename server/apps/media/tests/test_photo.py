@@ -37,6 +37,12 @@ def test_blurhash_resembles_the_photo(tmp_path):
     assert red > 2 * blue
 
 
+def test_narrow_photo_keeps_a_nonzero_height(tmp_path):
+    Image.new("RGB", (5000, 1)).save(tmp_path / "source.png")
+
+    assert convert_photo(tmp_path / "source.png", tmp_path).height == 1
+
+
 def test_16_bit_gray_keeps_its_brightness(tmp_path):
     Image.new("I;16", (16, 16), 128 * 257).save(tmp_path / "source.png")
 

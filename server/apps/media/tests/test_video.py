@@ -5,15 +5,15 @@ import pytest
 
 from apps.media.errors import InvalidMediaError
 from apps.media.renditions.video import transcode_video
-from apps.media.tests.decoding import read_streams
+from apps.media.tests.decoding import read_first_frame, read_streams
 from apps.media.tests.uploads import SAMPLE_DIRECTORY, read_sample
 
 MP4_FILENAMES = ("720p.mp4", "480p.mp4")
 
 
-def generate_matroska(path, source_filter):
+def generate_matroska(path, source_filter, *encoder_arguments):
     """Write through a pipe, so that the file declares no duration."""
-    output_arguments = ["-preset", "ultrafast", "-f", "matroska", "-live", "1", "-"]
+    output_arguments = [*encoder_arguments, "-f", "matroska", "-live", "1", "-"]
     command = ["ffmpeg", "-v", "error", "-f", "lavfi", "-i", source_filter, *output_arguments]
     path.write_bytes(subprocess.check_output(command))
     return path
@@ -40,6 +40,30 @@ def test_anamorphic_video_keeps_its_display_aspect_ratio(tmp_path):
     metadata = transcode_video(source_path, tmp_path)
 
     assert (metadata.width, metadata.height) == (240, 120)
+
+
+def test_display_p3_video_keeps_its_saturation(tmp_path):
+    conversion = "zscale=min=170m:pin=709:tin=709:m=709:t=709:p=smpte432"
+    source_filter = f"color=0xC82828:s=64x96:d=0.2,{conversion}"
+    tags = ["-color_primaries", "smpte432", "-color_trc", "bt709", "-colorspace", "bt709"]
+
+    transcode_video(generate_matroska(tmp_path / "source", source_filter, *tags), tmp_path)
+
+    color = read_first_frame(tmp_path / "720p.mp4").getpixel((8, 8))
+    assert color == pytest.approx((200, 40, 40), abs=8)
+
+
+@pytest.mark.parametrize(
+    "tags",
+    [
+        pytest.param(["-color_trc", "smpte2084"], id="HDR without a matrix"),
+        pytest.param(["-bsf:v", "h264_metadata=matrix_coefficients=0"], id="YUV tagged as RGB"),
+    ],
+)
+def test_video_with_inconsistent_color_tags_is_accepted(tmp_path, tags):
+    source_path = generate_matroska(tmp_path / "source", "color=s=64x96:d=0.2", *tags)
+
+    assert transcode_video(source_path, tmp_path).width == 64
 
 
 def test_moov_box_precedes_the_media_data(tmp_path):
