@@ -36,6 +36,10 @@ export function isSameDraft(first: DraftKey, second: DraftKey): boolean {
   return first.userId === second.userId && first.listingId === second.listingId;
 }
 
+export function findDraft(key: DraftKey): Draft | undefined {
+  return useDraftStore.getState().drafts.find((draft) => isSameDraft(draft, key));
+}
+
 export function saveDraft(draft: DraftContent): void {
   useDraftStore.setState(({ drafts }) => ({
     drafts: [

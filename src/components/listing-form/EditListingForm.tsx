@@ -4,12 +4,12 @@ import { NotFoundState } from '@/components/ui/NotFoundState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
-import { useDrafts } from '@/hooks/useDrafts';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useListing } from '@/hooks/useListing';
 import { hasErrorStatus } from '@/lib/apiError';
 import type { FormStep } from '@/lib/listing-form/steps';
 import { buildEditBaseline } from '@/lib/listing-form/values';
+import { findDraft } from '@/store/useDraftStore';
 
 import { ListingForm } from './ListingForm';
 
@@ -28,7 +28,7 @@ interface EditListingFormProps {
 export function EditListingForm({ userId, listingId, initialStep }: EditListingFormProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const storedDraft = useDrafts().find((draft) => draft.listingId === listingId);
+  const storedDraft = findDraft({ userId, listingId });
   const query = useListing(listingId);
   // An edit that starts from an outdated copy ends in a conflict, so only offline is one used.
   const listing = query.isFetchedAfterMount || query.isPaused ? query.data : undefined;

@@ -72,6 +72,7 @@ export function ListingForm({ initialDraft, serverMedia = [] }: ListingFormProps
     <FormProvider {...form}>
       <Screen
         variant="navy"
+        hasCloseButton
         title={t(isEditing ? 'listingForm.editTitle' : 'listingForm.newTitle')}
         subtitle={t('listingForm.stepPosition', {
           position: FORM_STEPS.indexOf(step) + 1,

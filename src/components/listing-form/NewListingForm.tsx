@@ -1,10 +1,10 @@
-import { useDrafts } from '@/hooks/useDrafts';
 import { EMPTY_FORM_VALUES } from '@/lib/listing-form/values';
+import { findDraft } from '@/store/useDraftStore';
 
 import { ListingForm } from './ListingForm';
 
 export function NewListingForm({ userId, listingId }: { userId: string; listingId: string }) {
-  const storedDraft = useDrafts().find((draft) => draft.listingId === listingId);
+  const storedDraft = findDraft({ userId, listingId });
 
   return (
     <ListingForm

@@ -1,4 +1,5 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 
 import { navigateBack } from '@/lib/navigation';
@@ -6,15 +7,16 @@ import { navigateBack } from '@/lib/navigation';
 import { IconButton, type IconButtonProps } from './IconButton';
 
 export function BackButton({
+  isClose,
   variant,
   onPress = navigateBack,
-}: Pick<IconButtonProps, 'variant' | 'onPress'>) {
+}: Pick<IconButtonProps, 'variant' | 'onPress'> & { isClose?: boolean }) {
   const { t } = useTranslation();
   return (
     <IconButton
-      icon={ArrowLeft}
+      icon={isClose ? X : ArrowLeft}
       isDirectional
-      label={t('common.back')}
+      label={t(isClose ? 'common.close' : 'common.back')}
       variant={variant}
       onPress={onPress}
     />

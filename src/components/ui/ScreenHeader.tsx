@@ -36,6 +36,8 @@ export interface ScreenHeaderProps {
   variant?: keyof typeof VARIANTS;
   /** A tab has a larger title and no back button. */
   isTab?: boolean;
+  /** Replaces the back arrow, for a flow whose own Back button goes to its previous step. */
+  hasCloseButton?: boolean;
   onBack?: () => void;
   actions?: ReactNode;
   /** Shown inside the band, under the title row and without gutters. */
@@ -48,6 +50,7 @@ export function ScreenHeader({
   subtitle,
   variant = 'card',
   isTab,
+  hasCloseButton,
   onBack,
   actions,
   headerContent,
@@ -60,7 +63,9 @@ export function ScreenHeader({
     <View className={clsx(className, headerClassName)} style={{ paddingTop: insets.top }}>
       <FocusedStatusBar isOverDarkContent={variant === 'navy'} />
       <View className={clsx('min-h-16 flex-row items-center gap-2 py-2', isTab ? 'px-4' : 'px-3')}>
-        {!isTab && <BackButton variant={backButtonVariant} onPress={onBack} />}
+        {!isTab && (
+          <BackButton isClose={hasCloseButton} variant={backButtonVariant} onPress={onBack} />
+        )}
         <View className="flex-1">
           <UserText
             role="heading"

@@ -90,7 +90,7 @@ export const listingForm: ArabicTexts<typeof english> = {
     messagesOnly: 'المراسلة فقط',
     callsAndMessages: 'الاتصال والمراسلة',
     hiddenHint: 'يبقى رقمك مخفياً، ويراسلك المهتمون داخل لقطة.',
-    shownHint: 'يظهر في إعلانك زر للاتصال بالرقم {{phone}}.',
+    shownHint: 'يظهر في إعلانك زر للاتصال بالرقم:\n{{phone}}',
     addPhone: 'أضف رقم جوالك',
     licenseTitle: 'ترخيص الإعلان',
     licenseHint: 'إن كان لديك ترخيص من الهيئة العامة للعقار. يظهر الرقم في إعلانك.',
@@ -98,7 +98,7 @@ export const listingForm: ArabicTexts<typeof english> = {
   review: {
     preview: 'هكذا يظهر إعلانك في الرئيسية',
     editStep: 'تعديل {{label}}',
-    uploadHint: 'يمكنك النشر الآن. أبقِ التطبيق مفتوحاً حتى يكتمل الرفع.',
+    uploadHint: 'يستمر الرفع بعد النشر. أبقِ التطبيق مفتوحاً حتى يكتمل.',
     hasVideo: 'مضافة',
     noVideo: 'لا يوجد',
     contactMethod: 'طريقة التواصل',

@@ -87,7 +87,7 @@ export const listingForm = {
     messagesOnly: 'Messages only',
     callsAndMessages: 'Calls and messages',
     hiddenHint: 'Your number stays private. Seekers message you in Laqta.',
-    shownHint: 'A Call button on your listing dials {{phone}}.',
+    shownHint: 'A Call button on your listing dials:\n{{phone}}',
     addPhone: 'Add your phone number',
     licenseTitle: 'Ad licence',
     licenseHint:
@@ -96,7 +96,7 @@ export const listingForm = {
   review: {
     preview: 'How it looks in the feed',
     editStep: 'Edit {{label}}',
-    uploadHint: 'You can publish now. Keep Laqta open until the upload ends.',
+    uploadHint: 'Uploads continue after you publish. Keep Laqta open until they finish.',
     hasVideo: 'Added',
     noVideo: 'None',
     contactMethod: 'Contact method',

@@ -25,11 +25,13 @@ export function buildUploadItem(
   fileUri: string | null,
   isTransferring: boolean,
 ): MediaItem {
+  // The picker reports no size for a photo that this device cannot decode.
+  const thumbUrl = upload.kind === 'photo' && upload.width ? fileUri : upload.thumbUrl;
   return {
     ...upload,
     status: upload.status === 'uploading' && !isTransferring ? 'waiting' : upload.status,
-    url: fileUri,
-    thumbUrl: upload.kind === 'photo' ? fileUri : upload.thumbUrl,
+    url: upload.kind === 'video' ? fileUri : thumbUrl,
+    thumbUrl,
     hasLocalCopy: true,
   };
 }
