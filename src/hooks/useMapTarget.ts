@@ -28,7 +28,7 @@ async function fetchMatchesExtent(filter: ListingFilter): Promise<BoundingBox | 
 
 /** A filter set on another screen moves the map to its matches. One changed on the map does not. */
 export function useMapTarget(): MapTargetState {
-  const [target, setTarget] = useState(DEFAULT_MAP_CAMERA);
+  const [target, setTarget] = useState<MapTarget>(DEFAULT_MAP_CAMERA);
   const lastSeenFilter = useRef<ListingFilter>(null);
   const { mutate: fetchExtent } = useMutation({
     mutationFn: fetchMatchesExtent,
