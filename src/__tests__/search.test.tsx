@@ -77,7 +77,7 @@ it('marks a capped result count', async () => {
 
   await renderApp('/search');
 
-  expect(await screen.findByText('Show 1,000+ results')).toBeOnTheScreen();
+  expect(await screen.findByText('1,000+ results')).toBeOnTheScreen();
 });
 
 it('searches although the result count fails', async () => {

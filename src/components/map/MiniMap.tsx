@@ -13,7 +13,7 @@ export function MiniMap({ listing, onPress }: { listing: Coordinates; onPress?: 
   const target = useMemo(() => ({ center: { lat, lng }, zoom: DISTRICT_ZOOM }), [lat, lng]);
 
   return (
-    <View className="h-40 overflow-hidden rounded-tile border border-border">
+    <View className="h-44 overflow-hidden rounded-tile border border-border">
       <MapCanvas target={target} isInteractive={false} onPress={onPress}>
         <CenterPin />
       </MapCanvas>

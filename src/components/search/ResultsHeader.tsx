@@ -38,7 +38,7 @@ export function ResultsHeader({ view, onViewChange, sortControl }: ResultsHeader
             variant={isOverVideo ? 'overlay' : 'onCard'}
             label={t('search.view')}
             options={RESULT_VIEWS.map((value) => ({ value, label: t(`search.views.${value}`) }))}
-            className="w-[37%]"
+            className="w-[33%]"
             value={view}
             onChange={onViewChange}
           />

@@ -16,7 +16,7 @@ export function ShowResultsButton({ onPress }: { onPress: () => void }) {
 
   function getLabel(): string {
     if (!matches) return t('search.showResults');
-    if (matches.isCapped) return t('search.showCappedResultCount', { value: matches.listingCount });
+    if (matches.isCapped) return t('search.cappedResultCount', { value: matches.listingCount });
     return t('search.showResultCount', { count: matches.listingCount });
   }
 

@@ -51,7 +51,6 @@ export const search: ArabicTexts<typeof english> = {
   showResultCount_few: 'عرض {{count, number}} نتائج',
   showResultCount_many: 'عرض {{count, number}} نتيجة',
   showResultCount_other: 'عرض {{count, number}} نتيجة',
-  showCappedResultCount: 'عرض {{value, number}}+ نتيجة',
   showOnMap: 'عرض على الخريطة',
   results: 'النتائج',
   resultCount_zero: 'لا توجد نتائج',

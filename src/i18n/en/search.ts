@@ -41,7 +41,6 @@ export const search = {
   showResultCount_zero: 'No results',
   showResultCount_one: 'Show 1 result',
   showResultCount_other: 'Show {{count, number}} results',
-  showCappedResultCount: 'Show {{value, number}}+ results',
   showOnMap: 'Show on map',
   results: 'Results',
   resultCount_zero: 'No results',
