@@ -19,17 +19,12 @@ export interface MapInsets {
   bottom: number;
 }
 
-interface Point {
-  x: number;
-  y: number;
-}
-
 function getWorldSize(zoom: number): number {
   return WORLD_SIZE_AT_ZOOM_ZERO * 2 ** zoom;
 }
 
 /** Web Mercator, scaled to a unit square whose origin is the north-west corner. */
-function projectCoordinates({ lat, lng }: Coordinates): Point {
+function projectCoordinates({ lat, lng }: Coordinates): { x: number; y: number } {
   const mercatorY = Math.asinh(Math.tan((lat * Math.PI) / 180));
   return { x: 0.5 + lng / 360, y: 0.5 - mercatorY / (2 * Math.PI) };
 }
@@ -68,12 +63,6 @@ export function calculateRegion({ center, zoom }: MapCamera, size: MapSize): Map
   const southWest = unprojectPoint(x - halfWidth, y + halfHeight);
   const northEast = unprojectPoint(x + halfWidth, y - halfHeight);
   return { bbox: [southWest.lng, southWest.lat, northEast.lng, northEast.lat], zoom };
-}
-
-export function measureScreenOffset(from: Coordinates, to: Coordinates, zoom: number): Point {
-  const start = projectCoordinates(from);
-  const end = projectCoordinates(to);
-  return { x: (end.x - start.x) * getWorldSize(zoom), y: (end.y - start.y) * getWorldSize(zoom) };
 }
 
 /** Compares within rounding error: about a metre, and a hundredth of a zoom level. */

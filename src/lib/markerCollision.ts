@@ -1,14 +1,14 @@
 import type { MapCluster, MapListings, MapPin } from '@/types/api';
 
 import {
+  calculateRegion,
   createPointBoundingBox,
-  measureScreenOffset,
   mergeBoundingBoxes,
   parseBoundingBox,
 } from './mapGeometry';
 
-/** About the size of a price pill. */
-const MIN_MARKER_SPACING = { x: 68, y: 34 };
+/** Twice a price pill: two markers overlap if one lies in this box around the other. */
+const COLLISION_BOX_SIZE = { width: 136, height: 68 };
 
 function convertToCluster(pin: MapPin): MapCluster {
   const { id, lat, lng } = pin;
@@ -16,9 +16,11 @@ function convertToCluster(pin: MapPin): MapCluster {
   return { id, lat, lng, bbox, listingCount: 1, isSinglePoint: true };
 }
 
-function isColliding(first: MapCluster, second: MapCluster, zoom: number): boolean {
-  const { x, y } = measureScreenOffset(first, second, zoom);
-  return Math.abs(x) < MIN_MARKER_SPACING.x && Math.abs(y) < MIN_MARKER_SPACING.y;
+function findCollisionIndex(markers: MapCluster[], center: MapCluster, zoom: number): number {
+  const [west, south, east, north] = calculateRegion({ center, zoom }, COLLISION_BOX_SIZE).bbox;
+  return markers.findIndex(
+    ({ lat, lng }) => west < lng && lng < east && south < lat && lat < north,
+  );
 }
 
 /** The result stays where `anchor` is, so that it cannot collide with another kept marker. */
@@ -41,7 +43,7 @@ export function mergeCollidingMarkers({ clusters, pins }: MapListings, zoom: num
   const keptMarkers: MapCluster[] = [];
 
   for (const marker of largestFirst) {
-    const index = keptMarkers.findIndex((keptMarker) => isColliding(keptMarker, marker, zoom));
+    const index = findCollisionIndex(keptMarkers, marker, zoom);
     const anchor = keptMarkers[index];
     if (anchor) keptMarkers[index] = mergeClusters(anchor, marker);
     else keptMarkers.push(marker);
