@@ -5,13 +5,13 @@ import { replaceFilter, useFilterStore } from '@/store/useFilterStore';
 import { buildPage } from '@/testing/builders';
 import { buildErrorResponse, mockRoute } from '@/testing/fakeApi';
 import { mockCityRoutes } from '@/testing/geoBuilders';
+import { pressByRole } from '@/testing/pressByRole';
 import { renderApp } from '@/testing/renderApp';
 
-const pressControl = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 const enterText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 async function submitSearch() {
-  await pressControl('button', /^Show .*results$/);
+  await pressByRole('button', /^Show .*results$/);
   await waitFor(() => expect(screen).toHavePathname('/results'));
   return useFilterStore.getState();
 }
@@ -25,12 +25,12 @@ beforeEach(() => {
 it('applies every field to the filter', async () => {
   await renderApp('/search');
 
-  await pressControl('radio', 'Rent');
-  await pressControl('button', 'City');
-  await pressControl('radio', 'Riyadh');
-  await pressControl('checkbox', 'Villa');
-  await pressControl('checkbox', 'Duplex');
-  await pressControl('radio', '5+');
+  await pressByRole('radio', 'Rent');
+  await pressByRole('button', 'City');
+  await pressByRole('radio', 'Riyadh');
+  await pressByRole('checkbox', 'Villa');
+  await pressByRole('checkbox', 'Duplex');
+  await pressByRole('radio', '5+');
   enterText('Minimum price', '٤٥٬٠٠٠');
   enterText('Maximum area', '127.38');
 
@@ -57,7 +57,7 @@ it('keeps an ambiguous number and explains it instead of searching', async () =>
   await renderApp('/search');
 
   enterText('Minimum price', '45.000');
-  await pressControl('button', 'Show on map');
+  await pressByRole('button', 'Show on map');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/thousands or decimals/);
   expect(screen.getByLabelText('Minimum price')).toHaveDisplayValue('45.000');
@@ -67,7 +67,7 @@ it('updates the result count as the form changes', async () => {
   await renderApp('/search');
   await screen.findByText('Show 128 results');
 
-  await pressControl('checkbox', 'Land');
+  await pressByRole('checkbox', 'Land');
 
   expect(await screen.findByText('Show 7 results')).toBeOnTheScreen();
 });
@@ -84,7 +84,7 @@ it('searches although the result count fails', async () => {
   mockRoute('GET /listings/count', buildErrorResponse(500, 'server_error'));
   await renderApp('/search');
 
-  await pressControl('checkbox', 'Shop');
+  await pressByRole('checkbox', 'Shop');
 
   expect(await submitSearch()).toEqual({ type: ['shop'] });
 });
@@ -92,10 +92,10 @@ it('searches although the result count fails', async () => {
 it('asks for the city before its districts', async () => {
   await renderApp('/search');
 
-  await pressControl('button', 'District');
-  await pressControl('radio', 'Riyadh');
-  await pressControl('checkbox', 'Qurtubah');
-  await pressControl('button', 'Done');
+  await pressByRole('button', 'District');
+  await pressByRole('radio', 'Riyadh');
+  await pressByRole('checkbox', 'Qurtubah');
+  await pressByRole('button', 'Done');
 
   expect(await submitSearch()).toEqual({ cityId: 'riyadh', districtId: ['riyadh-qurtubah'] });
 });
@@ -103,7 +103,7 @@ it('asks for the city before its districts', async () => {
 it('narrows the districts to a typed name', async () => {
   replaceFilter({ cityId: 'riyadh' });
   await renderApp('/search');
-  await pressControl('button', 'District');
+  await pressByRole('button', 'District');
 
   enterText('Search districts', 'قرطبه');
 
@@ -115,8 +115,8 @@ it('clears the districts when the city changes', async () => {
   replaceFilter({ cityId: 'riyadh', districtId: ['riyadh-qurtubah'] });
   await renderApp('/search');
 
-  await pressControl('button', 'City');
-  await pressControl('radio', 'Al Kharj');
+  await pressByRole('button', 'City');
+  await pressByRole('radio', 'Al Kharj');
 
   expect(await submitSearch()).toEqual({ cityId: 'al-kharj' });
 });
@@ -124,8 +124,8 @@ it('clears the districts when the city changes', async () => {
 it('applies the form when another tab opens', async () => {
   await renderApp('/search');
 
-  await pressControl('checkbox', 'Villa');
-  await pressControl('tab', 'Profile');
+  await pressByRole('checkbox', 'Villa');
+  await pressByRole('tab', 'Profile');
 
   expect(useFilterStore.getState()).toEqual({ type: ['villa'] });
 });
@@ -135,7 +135,7 @@ it('clears applied and unapplied values', async () => {
   await renderApp('/search');
   enterText('Minimum area', '200');
 
-  await pressControl('button', 'Clear all');
+  await pressByRole('button', 'Clear all');
 
   expect(await submitSearch()).toEqual({});
 });
