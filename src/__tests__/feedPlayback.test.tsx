@@ -128,6 +128,14 @@ describe('rendition', () => {
     expect(listLoadedUrls()).toEqual([urls[0], listings[1].media[0].lowBitrateUrl]);
   });
 
+  it('unloads the previous video once playback has stalled', async () => {
+    await advanceTime(2_000);
+
+    await scrollToCard(1);
+
+    expect(listLoadedUrls()).toEqual([listings[1].media[0].lowBitrateUrl]);
+  });
+
   it('preloads 480p on 3G', async () => {
     NetInfo.fetch.mockResolvedValueOnce({
       type: 'cellular',

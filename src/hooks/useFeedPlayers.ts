@@ -1,7 +1,8 @@
 import type { VideoPlayer } from 'expo-video';
-import { useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 
 import { getListingVideo } from '@/lib/listingMedia';
+import { usePlaybackStore } from '@/store/usePlaybackStore';
 import type { Listing } from '@/types/api';
 
 import { useVideoPlayers } from './useVideoPlayers';
@@ -17,6 +18,7 @@ interface FeedPlayers {
 export function useFeedPlayers(listings: Listing[], activeIndex: number): FeedPlayers {
   const players = useVideoPlayers(PLAYER_COUNT);
   const [settledListingId, setSettledListingId] = useState<string>();
+  const hasEverStalled = usePlaybackStore((playback) => playback.stalledAt > 0);
   const activeListing = listings[activeIndex];
   const isActiveVideoStarting =
     activeListing && getListingVideo(activeListing) && activeListing.id !== settledListingId;
@@ -24,12 +26,20 @@ export function useFeedPlayers(listings: Listing[], activeIndex: number): FeedPl
   function needsPlayer(index: number): boolean {
     if (index === activeIndex) return true;
     if (Math.abs(index - activeIndex) > 1) return false;
+    // A paused player keeps filling its buffer, which a slow connection cannot afford.
+    if (index < activeIndex && hasEverStalled) return false;
     // A starting video gets the whole bandwidth. The card that just played keeps what it loaded.
     return !isActiveVideoStarting || listings[index]?.id === settledListingId;
   }
 
+  // As a transition, the render that starts the preload yields to the new video's first frames.
+  const onVideoSettled = useCallback(
+    (listingId: string) => startTransition(() => setSettledListingId(listingId)),
+    [],
+  );
+
   return {
     getPlayer: (index) => (needsPlayer(index) ? players[index % PLAYER_COUNT] : undefined),
-    onVideoSettled: setSettledListingId,
+    onVideoSettled,
   };
 }

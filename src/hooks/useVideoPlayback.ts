@@ -11,6 +11,8 @@ import { useVideoSource } from './useVideoSource';
 /** A wait counts as a stall once it exceeds a normal start, or the pause of a seek or a loop. */
 const START_STALL_THRESHOLD_MS = 1_000;
 const REBUFFER_STALL_THRESHOLD_MS = 400;
+/** A stall that goes on this much longer is recorded again, as a repeated stall. */
+const LONG_STALL_MS = 500;
 export const LOAD_TIMEOUT_MS = 15_000;
 
 interface VideoPlayback {
@@ -44,6 +46,7 @@ export function useVideoPlayback(
     recordStall();
     setIsStalled(true);
   });
+  useTimeout(isStalled, LONG_STALL_MS, recordStall);
   // On a dead connection, a player can wait indefinitely without reporting an error.
   useTimeout(isWaiting, LOAD_TIMEOUT_MS, () => setHasTimedOut(true));
 

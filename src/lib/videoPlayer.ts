@@ -1,5 +1,7 @@
 import { createVideoPlayer, type VideoPlayer } from 'expo-video';
 
+import { recordSeek } from '@/store/usePlaybackStore';
+
 export const TIME_UPDATE_INTERVAL_SECONDS = 0.25;
 
 export function createLoopingPlayer(): VideoPlayer {
@@ -32,5 +34,7 @@ export function unloadPlayer(player: VideoPlayer): void {
 }
 
 export function seekPlayer(player: VideoPlayer, fraction: number): void {
-  if (player.duration > 0) player.currentTime = fraction * player.duration;
+  if (!player.duration) return;
+  recordSeek();
+  player.currentTime = fraction * player.duration;
 }

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,7 +8,7 @@ import { useFeedPosition } from '@/hooks/useFeedPosition';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useThemeColors } from '@/hooks/useThemeColors';
-import { flattenPages, loadNextPage, type PagedQueryResult } from '@/lib/pagination';
+import { flattenPages, type PagedQueryResult } from '@/lib/pagination';
 import type { Listing } from '@/types/api';
 
 import { FeedCard } from './FeedCard';
@@ -32,6 +32,14 @@ export function FeedList({ query, pageHeight }: FeedListProps) {
   const { listRef, activeIndex, onScroll } = useFeedPosition(listings, pageHeight);
   const { getPlayer, onVideoSettled } = useFeedPlayers(listings, activeIndex);
   const refreshProps = usePullToRefresh(query.refetch);
+  const { fetchNextPage, fetchStatus, hasNextPage, isError } = query;
+  const isNearEnd = activeIndex >= listings.length - NEXT_PAGE_THRESHOLD_CARDS;
+  const needsNextPage = isNearEnd && hasNextPage && fetchStatus === 'idle' && !isError;
+
+  // Unlike onEndReached, this runs again when a refetch has cancelled the page request.
+  useEffect(() => {
+    if (needsNextPage) void fetchNextPage();
+  }, [needsNextPage, fetchNextPage]);
 
   const footer = (
     <View
@@ -72,8 +80,6 @@ export function FeedList({ query, pageHeight }: FeedListProps) {
       maintainVisibleContentPosition={{ disabled: true }}
       onScroll={onScroll}
       scrollEventThrottle={16}
-      onEndReached={() => loadNextPage(query)}
-      onEndReachedThreshold={NEXT_PAGE_THRESHOLD_CARDS}
       refreshControl={
         <RefreshControl
           tintColor={colors.gold}

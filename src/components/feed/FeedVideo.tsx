@@ -1,6 +1,6 @@
 import type { VideoPlayer } from 'expo-video';
 import Pause from 'lucide-react-native/icons/pause';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { CenteredIndicator } from '@/components/playback/CenteredIndicator';
 import { ListingVideo } from '@/components/playback/ListingVideo';
@@ -25,6 +25,8 @@ interface FeedVideoProps {
 export function FeedVideo({ video, player, isActive, onDoubleTap, onSettled }: FeedVideoProps) {
   const [isHeld, setIsHeld] = useState(false);
   if (isHeld && !isActive) setIsHeld(false);
+  // Mounting the controls takes longer than starting the video, so it comes second.
+  const hasControls = useDeferredValue(isActive);
 
   return (
     <>
@@ -36,7 +38,7 @@ export function FeedVideo({ video, player, isActive, onDoubleTap, onSettled }: F
         isPaused={isHeld}
         onSettled={onSettled}
       >
-        {isActive && (
+        {hasControls && (
           <FeedGestures onTap={toggleSound} onDoubleTap={onDoubleTap} onHoldChange={setIsHeld} />
         )}
       </ListingVideo>
@@ -46,8 +48,8 @@ export function FeedVideo({ video, player, isActive, onDoubleTap, onSettled }: F
           <Icon icon={Pause} size={26} color="on-navy" isFilled />
         </CenteredIndicator>
       )}
-      {isActive && <SoundIndicator />}
-      {isActive && player && <SeekBar player={player} durationS={video.durationS ?? 0} />}
+      {hasControls && <SoundIndicator />}
+      {hasControls && player && <SeekBar player={player} durationS={video.durationS ?? 0} />}
     </>
   );
 }

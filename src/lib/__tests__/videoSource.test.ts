@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 
 import {
+  recordSeek,
   recordStall,
   REPEATED_STALL_EXPIRY_MS,
   SINGLE_STALL_EXPIRY_MS,
@@ -34,6 +35,13 @@ it.each([
   jest.advanceTimersByTime(elapsedMs);
 
   expect((await selectVideoSource(video)).uri).toBe(video[expectedField]);
+});
+
+it('keeps 720p when a stall follows a seek', async () => {
+  recordSeek();
+  recordStall();
+
+  expect((await selectVideoSource(video)).uri).toBe(video.url);
 });
 
 it('plays a local file as it is, without the cache', async () => {
