@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useDraftStore } from '@/store/useDraftStore';
 import { useToastStore } from '@/store/useToastStore';
@@ -30,7 +30,7 @@ describe('publishing', () => {
     expect(getBodies(api.createListing)).toMatchObject([
       { priceSar: 850_000, mediaIds: [...photoIds, videoId] },
     ]);
-    expect(screen).toHavePathname('/my-listings');
+    await waitFor(() => expect(screen).toHavePathname('/my-listings'));
   });
 
   it('deletes the draft', async () => {

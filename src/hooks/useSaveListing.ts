@@ -5,7 +5,6 @@ import { Keyboard } from 'react-native';
 
 import { useAdapters } from '@/adapters/AdaptersContext';
 import { hasErrorStatus } from '@/lib/apiError';
-import { requireOnline } from '@/lib/guards';
 import { saveListing } from '@/lib/listing-form/saveListing';
 import type { ListingFields } from '@/lib/listing-form/schema';
 import { type FormFieldError, getServerFieldErrors } from '@/lib/listing-form/serverErrors';
@@ -21,7 +20,7 @@ import type { ListingFormController } from './useListingForm';
 
 export interface ListingSaver {
   isSaving: boolean;
-  isSaved: boolean;
+  savedListing: Listing | undefined;
   /** The listing changed after this edit started, and the user has yet to decide what to do. */
   hasConflict: boolean;
   submitForm: (options?: { ignoresConflict: boolean }) => void;
@@ -83,15 +82,13 @@ export function useSaveListing(
 
   return {
     isSaving: mutation.isPending,
-    isSaved: mutation.isSuccess,
+    savedListing: mutation.data,
     hasConflict: isEditConflict(mutation.error),
     submitForm: (options) =>
-      requireOnline(
-        form.handleSubmit(
-          (fields) => saveFields(fields, options?.ignoresConflict),
-          showFirstInvalidStep,
-        ),
-      ),
+      void form.handleSubmit(
+        (fields) => saveFields(fields, options?.ignoresConflict),
+        showFirstInvalidStep,
+      )(),
     dismissConflict: mutation.reset,
   };
 }

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
-import { type ComponentType, useEffect, useState } from 'react';
+import { type ComponentType, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Screen } from '@/components/ui/Screen';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useListingForm } from '@/hooks/useListingForm';
 import { useSaveListing } from '@/hooks/useSaveListing';
+import { useSuccessEffect } from '@/hooks/useSuccessEffect';
 import { FORM_STEPS, type FormStep } from '@/lib/listing-form/steps';
 import { navigateBack } from '@/lib/navigation';
 import type { DraftContent } from '@/store/useDraftStore';
@@ -42,7 +42,6 @@ interface ListingFormProps {
 
 export function ListingForm({ initialDraft, serverMedia = [] }: ListingFormProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const [draft] = useState(initialDraft);
   const controller = useListingForm(draft);
   const saver = useSaveListing(draft, controller);
@@ -50,20 +49,17 @@ export function ListingForm({ initialDraft, serverMedia = [] }: ListingFormProps
   const isEditing = draft.editBaseline !== null;
   const Step = STEP_COMPONENTS[step];
 
-  // An effect, because LeaveGuard has to render without the draft before the screen can close.
-  useEffect(() => {
-    if (!saver.isSaved) return;
+  useSuccessEffect({ data: saver.savedListing }, () => {
     if (isEditing) navigateBack();
     else router.dismissTo('/my-listings');
-  }, [saver.isSaved, isEditing]);
+  });
 
   const saveButton = (
-    <Button
+    <OnlineButton
       variant="gold"
       size="small"
       label={t('common.save')}
       isLoading={saver.isSaving}
-      isDimmed={!isOnline}
       onPress={() => saver.submitForm()}
     />
   );

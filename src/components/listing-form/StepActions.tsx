@@ -2,8 +2,8 @@ import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import type { ListingFormController } from '@/hooks/useListingForm';
 import type { ListingSaver } from '@/hooks/useSaveListing';
 import { FORM_STEPS } from '@/lib/listing-form/steps';
@@ -20,7 +20,6 @@ export function StepActions({
   isEditing,
 }: StepActionsProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const previousStep = FORM_STEPS[FORM_STEPS.indexOf(step) - 1];
   const nextStep = FORM_STEPS[FORM_STEPS.indexOf(step) + 1];
@@ -43,11 +42,10 @@ export function StepActions({
       {nextStep ? (
         <Button label={t('common.next')} className="flex-1" onPress={() => goToStep(nextStep)} />
       ) : (
-        <Button
+        <OnlineButton
           variant="gold"
           label={t(isEditing ? 'listingForm.review.saveChanges' : 'listingForm.review.publish')}
           isLoading={saver.isSaving}
-          isDimmed={!isOnline}
           className="flex-1"
           onPress={() => saver.submitForm()}
         />
