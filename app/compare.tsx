@@ -7,8 +7,8 @@ import { ComparisonTable } from '@/components/favourites/ComparisonTable';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { useComparedListings } from '@/hooks/useComparedListings';
-import { MAX_COMPARED_LISTINGS, MIN_COMPARED_LISTINGS } from '@/lib/comparison';
+import { useComparedListings } from '@/hooks/favourites/useComparedListings';
+import { MAX_COMPARED_LISTINGS, MIN_COMPARED_LISTINGS } from '@/lib/listing/comparison';
 
 export default function CompareScreen() {
   const { t } = useTranslation();

@@ -14,9 +14,9 @@ import { Button } from '@/components/ui/Button';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { ThemeView } from '@/components/ui/ThemeView';
 import { FLOATING_SHADOW } from '@/constants/theme';
-import { useListingFeed } from '@/hooks/useListingFeed';
-import type { ListingSort } from '@/lib/listingFilter';
+import { useListingFeed } from '@/hooks/listing/useListingFeed';
 import { openTab } from '@/lib/navigation';
+import type { ListingSort } from '@/lib/search/listingFilter';
 import { useFilterStore } from '@/store/useFilterStore';
 
 const HEADER_SCRIM_HEIGHT = 180;

@@ -6,8 +6,8 @@ import { IdentifierCard } from '@/components/account/IdentifierCard';
 import { LanguageToggle } from '@/components/account/LanguageToggle';
 import { RegistrationStep } from '@/components/account/RegistrationStep';
 import { Text } from '@/components/ui/Text';
-import { useIdentifierForm } from '@/hooks/useIdentifierForm';
-import { useSignIn } from '@/hooks/useSignIn';
+import { useIdentifierForm } from '@/hooks/account/useIdentifierForm';
+import { useSignIn } from '@/hooks/account/useSignIn';
 
 export default function SignInScreen() {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { Tabs } from 'expo-router/js-tabs';
 
 import { TabBar } from '@/components/navigation/TabBar';
+import { useUnreadCount } from '@/hooks/chat/useUnreadCount';
 import { useSignedInUser } from '@/hooks/useSignedInUser';
-import { useUnreadCount } from '@/hooks/useUnreadCount';
 
 export default function TabsLayout() {
   const user = useSignedInUser();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { InspectionQueue } from '@/components/desk/InspectionQueue';
 import { QueueChips } from '@/components/desk/QueueChips';
 import { Screen } from '@/components/ui/Screen';
-import { useInspectionCounts } from '@/hooks/useInspections';
+import { useInspectionCounts } from '@/hooks/inspection/useInspections';
 import type { InspectionStatus } from '@/types/api';
 
 export default function DeskScreen() {

@@ -3,7 +3,7 @@ import { FeedPager } from '@/components/feed/FeedPager';
 import { NoListingsState } from '@/components/search/NoListingsState';
 import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
 import { ThemeView } from '@/components/ui/ThemeView';
-import { useListingFeed } from '@/hooks/useListingFeed';
+import { useListingFeed } from '@/hooks/listing/useListingFeed';
 import { useFilterStore } from '@/store/useFilterStore';
 
 export default function FeedScreen() {

@@ -11,11 +11,11 @@ import { MAP_TOOLBAR_HEIGHT, MapToolbar } from '@/components/map/MapToolbar';
 import { NearbySheet } from '@/components/map/NearbySheet';
 import { PIN_CARD_HEIGHT, PinCard } from '@/components/map/PinCard';
 import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
-import { useMapListings } from '@/hooks/useMapListings';
-import { useMapMarkers } from '@/hooks/useMapMarkers';
-import { useMapSelection } from '@/hooks/useMapSelection';
-import { useMapTarget } from '@/hooks/useMapTarget';
-import { useNearby } from '@/hooks/useNearby';
+import { useMapListings } from '@/hooks/map/useMapListings';
+import { useMapMarkers } from '@/hooks/map/useMapMarkers';
+import { useMapSelection } from '@/hooks/map/useMapSelection';
+import { useMapTarget } from '@/hooks/map/useMapTarget';
+import { useNearby } from '@/hooks/map/useNearby';
 import type { MapRegion } from '@/types/geo';
 
 const LIST_HEIGHT_RATIO = 0.42;

@@ -12,7 +12,7 @@ import { TypeField } from '@/components/search/TypeField';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { useSearchForm } from '@/hooks/useSearchForm';
+import { useSearchForm } from '@/hooks/search/useSearchForm';
 import { openTab } from '@/lib/navigation';
 
 export default function SearchScreen() {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { GuestAccountScreen } from '@/components/account/GuestAccountScreen';
 import { NameForm } from '@/components/account/NameForm';
-import { useUpdateUser } from '@/hooks/useAccountMutations';
+import { useUpdateUser } from '@/hooks/account/useAccountMutations';
 import { useSignedInUser } from '@/hooks/useSignedInUser';
 import { useSuccessEffect } from '@/hooks/useSuccessEffect';
 import { navigateBack } from '@/lib/navigation';

@@ -8,8 +8,8 @@ import { ModerationMenu } from '@/components/moderation/ModerationMenu';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { useListingFeed } from '@/hooks/useListingFeed';
-import { usePublicProfile } from '@/hooks/usePublicProfile';
+import { useListingFeed } from '@/hooks/listing/useListingFeed';
+import { usePublicProfile } from '@/hooks/moderation/usePublicProfile';
 import { navigateBack } from '@/lib/navigation';
 
 export default function AdvertiserScreen() {

@@ -13,7 +13,7 @@ import { RequestDetailsCard } from '@/components/inspection/RequestDetailsCard';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useSignedInUser } from '@/hooks/useSignedInUser';
-import { isScheduled } from '@/lib/inspectionSchedule';
+import { isScheduled } from '@/lib/inspection/inspectionSchedule';
 
 export default function DeskRequestScreen() {
   const { t } = useTranslation();

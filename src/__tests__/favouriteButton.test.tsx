@@ -2,8 +2,8 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
 import { ListingList } from '@/components/listing/ListingList';
-import { useListingFeed } from '@/hooks/useListingFeed';
-import { findCachedListing } from '@/lib/listingCache';
+import { useListingFeed } from '@/hooks/listing/useListingFeed';
+import { findCachedListing } from '@/lib/listing/listingCache';
 import { buildListing, buildPage, buildUser } from '@/testing/builders';
 import { mockRoute, NETWORK_FAILURE } from '@/testing/fakeApi';
 import { pressByRole } from '@/testing/pressByRole';

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import * as listingView from '@/hooks/useListingView';
+import * as listingView from '@/hooks/listing/useListingView';
 import { buildListing, buildPage, buildPhoto, buildUser } from '@/testing/builders';
 import { buildErrorResponse, mockRoute } from '@/testing/fakeApi';
 import { advanceTime, buildVideoListings, renderFeed, scrollToCard } from '@/testing/feedActions';

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { LOAD_TIMEOUT_MS } from '@/hooks/useVideoPlayback';
+import { LOAD_TIMEOUT_MS } from '@/hooks/playback/useVideoPlayback';
 import { queryClient } from '@/lib/queryClient';
 import { buildPage } from '@/testing/builders';
 import { mockRoute } from '@/testing/fakeApi';

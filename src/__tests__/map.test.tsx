@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
-import { MAP_LOAD_TIMEOUT_MS } from '@/hooks/useMapLoading';
+import { MAP_LOAD_TIMEOUT_MS } from '@/hooks/map/useMapLoading';
 import { replaceFilter } from '@/store/useFilterStore';
 import { buildListing, buildPage } from '@/testing/builders';
 import { buildErrorResponse, mockRoute } from '@/testing/fakeApi';

@@ -1,7 +1,7 @@
-import { usePushNotifications } from '@/hooks/usePushNotifications';
-import { useSettingsSync } from '@/hooks/useSettingsSync';
-import { useSocketConnection } from '@/hooks/useSocketConnection';
-import { useUploadQueue } from '@/hooks/useUploadQueue';
+import { useSettingsSync } from '@/hooks/account/useSettingsSync';
+import { usePushNotifications } from '@/hooks/chat/usePushNotifications';
+import { useSocketConnection } from '@/hooks/chat/useSocketConnection';
+import { useUploadQueue } from '@/hooks/listing-form/useUploadQueue';
 
 /** Runs the hooks that live as long as the app and draw nothing. */
 export function BackgroundTasks() {

@@ -1,10 +1,10 @@
 import type { QueryKey } from '@tanstack/react-query';
 
+import { INSPECTION_KEYS } from '@/lib/inspection/inspectionCache';
+import { OWNED_LISTINGS_KEY, OWNER_TOTALS_KEY } from '@/lib/listing/ownedListingCache';
 import type { PushNotification } from '@/types/api';
 
 import { CHAT_KEYS } from './chat/queryKeys';
-import { INSPECTION_KEYS } from './inspectionCache';
-import { OWNED_LISTINGS_KEY, OWNER_TOTALS_KEY } from './ownedListingCache';
 import { cancelScheduledRefetches, scheduleRefetch } from './scheduleRefetch';
 import { subscribeToFrames } from './socket/appSocket';
 import { combineSubscriptions, type Unsubscribe } from './subscriptions';

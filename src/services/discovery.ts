@@ -1,5 +1,5 @@
 import { apiClient } from '@/lib/apiClient';
-import type { ListingFilter } from '@/lib/listingFilter';
+import type { ListingFilter } from '@/lib/search/listingFilter';
 import type { ListingCount, MapListings, NearbyPage } from '@/types/api';
 import type { Coordinates, MapRegion } from '@/types/geo';
 

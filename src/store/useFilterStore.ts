@@ -2,7 +2,7 @@ import { hashKey } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-import { type ListingFilter, normalizeFilter } from '@/lib/listingFilter';
+import { type ListingFilter, normalizeFilter } from '@/lib/search/listingFilter';
 
 import { createPersistOptions } from './persistence';
 

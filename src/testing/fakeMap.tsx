@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { useEffect, useEffectEvent } from 'react';
 import { Pressable, Text, View } from 'react-native';
 
-import { CAMERA_DEBOUNCE_MS } from '@/hooks/useMapCamera';
+import { CAMERA_DEBOUNCE_MS } from '@/hooks/map/useMapCamera';
 
 /** A map whose markers are buttons. Unless `isLoading`, it loads as soon as it mounts. */
 export function createFakeMap({ isConfigured = true, isLoading = false } = {}) {

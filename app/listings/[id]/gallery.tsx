@@ -6,7 +6,7 @@ import { UnavailableListingState } from '@/components/details/UnavailableListing
 import { QueryView } from '@/components/ui/QueryView';
 import { Spinner } from '@/components/ui/Spinner';
 import { ThemeView } from '@/components/ui/ThemeView';
-import { useListing } from '@/hooks/useListing';
+import { useListing } from '@/hooks/listing/useListing';
 
 export default function GalleryScreen() {
   const { id, mediaId } = useLocalSearchParams<{ id: string; mediaId?: string }>();

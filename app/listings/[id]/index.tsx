@@ -6,7 +6,7 @@ import { DetailsSkeleton } from '@/components/details/DetailsSkeleton';
 import { ListingDetails } from '@/components/details/ListingDetails';
 import { UnavailableListingState } from '@/components/details/UnavailableListingState';
 import { QueryView } from '@/components/ui/QueryView';
-import { useListing } from '@/hooks/useListing';
+import { useListing } from '@/hooks/listing/useListing';
 import { hasErrorStatus } from '@/lib/apiError';
 
 export default function ListingDetailsScreen() {

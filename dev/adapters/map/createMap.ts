@@ -3,7 +3,7 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import { Map as MapLibreMap } from 'maplibre-gl';
 
 import type { MapViewProps } from '@/adapters/map/MapAdapter';
-import { MAX_ZOOM, MIN_ZOOM } from '@/lib/mapGeometry';
+import { MAX_ZOOM, MIN_ZOOM } from '@/lib/map/mapGeometry';
 
 import { createBaseStyle } from './baseStyle';
 

@@ -1,7 +1,7 @@
 import { Camera, type CameraStop, type MapState, MapView, StyleURL } from '@rnmapbox/maps';
 import { type ComponentRef, useEffect, useRef } from 'react';
 
-import { MAX_ZOOM, MIN_ZOOM } from '@/lib/mapGeometry';
+import { MAX_ZOOM, MIN_ZOOM } from '@/lib/map/mapGeometry';
 import type { MapCamera } from '@/types/geo';
 
 import { CAMERA_ANIMATION_MS, type MapViewProps } from './MapAdapter';

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useUpdateUser } from '@/hooks/useAccountMutations';
+import { useUpdateUser } from '@/hooks/account/useAccountMutations';
 import { requireOnline } from '@/lib/guards';
 import type { User } from '@/types/api';
 

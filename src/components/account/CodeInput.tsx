@@ -5,7 +5,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { DirectionView } from '@/components/ui/DirectionView';
 import { Text } from '@/components/ui/Text';
-import { CODE_LENGTH, extractCode } from '@/lib/accountInput';
+import { CODE_LENGTH, extractCode } from '@/lib/account/accountInput';
 
 /** iOS delivers no touches, and so no paste menu, to a view whose opacity is under 0.01. */
 const INVISIBLE_INPUT_STYLE = { opacity: 0.02, color: 'transparent' };

@@ -10,7 +10,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { useDeleteAccount } from '@/hooks/useDeleteAccount';
+import { useDeleteAccount } from '@/hooks/account/useDeleteAccount';
 import { requireOnline } from '@/lib/guards';
 import type { User } from '@/types/api';
 

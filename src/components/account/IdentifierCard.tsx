@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
-import type { IdentifierForm } from '@/hooks/useIdentifierForm';
+import type { IdentifierForm } from '@/hooks/account/useIdentifierForm';
 
 /** Keeps the groups of a spaced number in order. Android reads `direction`, iOS the other. */
 const LEFT_TO_RIGHT_STYLE = { direction: 'ltr', writingDirection: 'ltr' } as const;

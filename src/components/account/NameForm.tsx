@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DiscardChangesGuard } from '@/components/ui/DiscardChangesGuard';
 import { TextField } from '@/components/ui/TextField';
-import { MAX_DISPLAY_NAME_LENGTH, nameSchema } from '@/lib/accountInput';
+import { MAX_DISPLAY_NAME_LENGTH, nameSchema } from '@/lib/account/accountInput';
 import { requireOnline } from '@/lib/guards';
 
 import { AccountFormLayout } from './AccountFormLayout';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useRegistration } from '@/hooks/useSignIn';
+import { useRegistration } from '@/hooks/account/useSignIn';
 
 import { NameForm } from './NameForm';
 

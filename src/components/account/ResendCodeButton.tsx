@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Text } from '@/components/ui/Text';
-import { useCountdown } from '@/hooks/useCountdown';
+import { useCountdown } from '@/hooks/account/useCountdown';
+import { useRequestCode } from '@/hooks/account/useRequestCode';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useRequestCode } from '@/hooks/useRequestCode';
-import { getRefusalMessage } from '@/lib/accountErrors';
+import { getRefusalMessage } from '@/lib/account/accountErrors';
 import { requireOnline } from '@/lib/guards';
 
 const RESEND_DELAY_SECONDS = 60;

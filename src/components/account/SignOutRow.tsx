@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListRow } from '@/components/ui/ListRow';
-import { useSignOut } from '@/hooks/useSignOut';
+import { useSignOut } from '@/hooks/account/useSignOut';
 
 export function SignOutRow() {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListingList } from '@/components/listing/ListingList';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useUnblockUser } from '@/hooks/useBlocks';
+import { useUnblockUser } from '@/hooks/moderation/useBlocks';
 import { requireOnline } from '@/lib/guards';
 import type { PagedQueryResult } from '@/lib/pagination';
 import type { Listing, PublicProfile } from '@/types/api';

@@ -6,7 +6,7 @@ import { TextInput, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { MAX_FONT_SCALE, Text } from '@/components/ui/Text';
 import { FONT_FAMILIES } from '@/constants/fonts';
-import { MAX_MESSAGE_LENGTH, useComposer } from '@/hooks/useComposer';
+import { MAX_MESSAGE_LENGTH, useComposer } from '@/hooks/chat/useComposer';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { detectTextLocale, isolateLeftToRight } from '@/lib/textDirection';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
-import { useConversations } from '@/hooks/useConversations';
+import { useConversations } from '@/hooks/chat/useConversations';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { openTab } from '@/lib/navigation';
 

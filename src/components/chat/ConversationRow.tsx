@@ -6,9 +6,9 @@ import { CountBadge } from '@/components/ui/CountBadge';
 import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
-import { useChatFormatters } from '@/hooks/useChatFormatters';
-import { useListingFormatters } from '@/hooks/useListingFormatters';
-import { useThreadMessages } from '@/hooks/useMessages';
+import { useChatFormatters } from '@/hooks/chat/useChatFormatters';
+import { useThreadMessages } from '@/hooks/chat/useMessages';
+import { useListingFormatters } from '@/hooks/listing/useListingFormatters';
 import { useChatStore } from '@/store/useChatStore';
 import type { Conversation } from '@/types/api';
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Text } from '@/components/ui/Text';
-import { useChatFormatters } from '@/hooks/useChatFormatters';
+import { useChatFormatters } from '@/hooks/chat/useChatFormatters';
 import { dequeueMessage, enqueueMessage } from '@/lib/chat/outbox';
 import { getMessagePosition, type ThreadMessage } from '@/lib/chat/threadMessages';
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Text } from '@/components/ui/Text';
-import { useUnblockUser } from '@/hooks/useBlocks';
+import { useUnblockUser } from '@/hooks/moderation/useBlocks';
 import type { Schemas } from '@/types/api';
 
 interface ReadOnlyNoticeProps {

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useComposer } from '@/hooks/useComposer';
+import { useComposer } from '@/hooks/chat/useComposer';
 import type { Conversation } from '@/types/api';
 
 /** The empty thread. A tap adds a question to the composer, and a second tap takes it out. */

@@ -5,8 +5,8 @@ import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-co
 import { ListingSummaryRow } from '@/components/listing/ListingSummaryRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { useChatFormatters } from '@/hooks/useChatFormatters';
-import { useConversation } from '@/hooks/useConversations';
+import { useChatFormatters } from '@/hooks/chat/useChatFormatters';
+import { useConversation } from '@/hooks/chat/useConversations';
 import { useScreenBottom } from '@/hooks/useScreenBottom';
 import type { ListingSummary } from '@/types/api';
 

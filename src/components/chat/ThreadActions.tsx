@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { ModerationMenu } from '@/components/moderation/ModerationMenu';
 import { IconButton } from '@/components/ui/IconButton';
-import { useCallAdvertiser } from '@/hooks/useCallAdvertiser';
+import { useCallAdvertiser } from '@/hooks/listing/useCallAdvertiser';
 import type { Conversation } from '@/types/api';
 
 export function ThreadActions({ conversation }: { conversation: Conversation }) {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { QueryView } from '@/components/ui/QueryView';
-import { useMessageHistory, useThreadMessages } from '@/hooks/useMessages';
+import { useMessageHistory, useThreadMessages } from '@/hooks/chat/useMessages';
 import { useScreenBottom } from '@/hooks/useScreenBottom';
 import type { MessageHistory } from '@/lib/chat/messageHistory';
 import type { Conversation } from '@/types/api';

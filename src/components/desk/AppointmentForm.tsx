@@ -7,15 +7,15 @@ import { FieldError } from '@/components/ui/FieldError';
 import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Text } from '@/components/ui/Text';
 import { MAX_APPOINTMENT_DAYS_AHEAD } from '@/constants/inspection';
-import { useInspectionFormatters } from '@/hooks/useInspectionFormatters';
-import { useUpdateInspection } from '@/hooks/useInspectionMutations';
+import { useInspectionFormatters } from '@/hooks/inspection/useInspectionFormatters';
+import { useUpdateInspection } from '@/hooks/inspection/useInspectionMutations';
 import { hasFieldError } from '@/lib/apiError';
 import {
   type Appointment,
   getRiyadhDay,
   isFutureAppointment,
   suggestAppointment,
-} from '@/lib/inspectionSchedule';
+} from '@/lib/inspection/inspectionSchedule';
 import { buildRiyadhInstant } from '@/lib/riyadhTime';
 import type { InspectionRequest } from '@/types/api';
 

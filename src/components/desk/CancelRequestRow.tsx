@@ -9,9 +9,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_CANCELLATION_REASON_LENGTH } from '@/constants/inspection';
-import { useCancelInspection } from '@/hooks/useInspectionMutations';
+import { useCancelInspection } from '@/hooks/inspection/useInspectionMutations';
 import { requireOnline } from '@/lib/guards';
-import { cancellationSchema } from '@/lib/inspectionSchemas';
+import { cancellationSchema } from '@/lib/inspection/inspectionSchemas';
 
 export function CancelRequestRow({ inspectionId }: { inspectionId: string }) {
   const { t } = useTranslation();

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { OnlineButton } from '@/components/ui/OnlineButton';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_ENGINEER_NAME_LENGTH } from '@/constants/inspection';
-import { useUpdateInspection } from '@/hooks/useInspectionMutations';
-import { engineerSchema } from '@/lib/inspectionSchemas';
+import { useUpdateInspection } from '@/hooks/inspection/useInspectionMutations';
+import { engineerSchema } from '@/lib/inspection/inspectionSchemas';
 import type { InspectionRequest } from '@/types/api';
 
 interface EngineerFormProps {

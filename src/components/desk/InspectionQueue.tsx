@@ -12,10 +12,10 @@ import { Icon } from '@/components/ui/Icon';
 import { PagedCardList } from '@/components/ui/PagedCardList';
 import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
+import { useInspectionQueue } from '@/hooks/inspection/useInspections';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useInspectionQueue } from '@/hooks/useInspections';
 import { getDisplayName } from '@/lib/displayName';
-import { isOverdue } from '@/lib/inspectionSchedule';
+import { isOverdue } from '@/lib/inspection/inspectionSchedule';
 import type { InspectionRequest, InspectionStatus } from '@/types/api';
 
 export function InspectionQueue({ status }: { status: InspectionStatus }) {

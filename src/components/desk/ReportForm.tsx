@@ -12,8 +12,8 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
 import { BYTES_PER_MEGABYTE, MAX_REPORT_BYTES } from '@/constants/inspection';
-import { useUpdateInspection } from '@/hooks/useInspectionMutations';
-import { useUploadReport } from '@/hooks/useInspectionReport';
+import { useUpdateInspection } from '@/hooks/inspection/useInspectionMutations';
+import { useUploadReport } from '@/hooks/inspection/useInspectionReport';
 import { requireOnline } from '@/lib/guards';
 import type { InspectionRequest } from '@/types/api';
 

@@ -10,7 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
-import { useListingFormatters } from '@/hooks/useListingFormatters';
+import { useListingFormatters } from '@/hooks/listing/useListingFormatters';
 import { getDisplayName } from '@/lib/displayName';
 import { openDialer, openInMaps } from '@/lib/externalApps';
 import type { InspectionRequest } from '@/types/api';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Text } from '@/components/ui/Text';
-import { useUpdateInspection } from '@/hooks/useInspectionMutations';
+import { useUpdateInspection } from '@/hooks/inspection/useInspectionMutations';
 
 export function VisitForm({ inspectionId }: { inspectionId: string }) {
   const { t } = useTranslation();

@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
-import { useCallAdvertiser } from '@/hooks/useCallAdvertiser';
-import { useIsListingOwner } from '@/hooks/useIsListingOwner';
-import { useMessageAdvertiser } from '@/hooks/useMessageAdvertiser';
+import { useMessageAdvertiser } from '@/hooks/chat/useMessageAdvertiser';
+import { useCallAdvertiser } from '@/hooks/listing/useCallAdvertiser';
+import { useIsListingOwner } from '@/hooks/listing/useIsListingOwner';
 import type { Listing } from '@/types/api';
 
 export function DetailsActionBar({ listing }: { listing: Listing }) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { InspectionOfferCard } from '@/components/inspection/InspectionOfferCard';
-import { useIsListingOwner } from '@/hooks/useIsListingOwner';
+import { useIsListingOwner } from '@/hooks/listing/useIsListingOwner';
 import type { Listing } from '@/types/api';
 
 import { AdvertiserRow } from './AdvertiserRow';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
-import { useGalleryHeight } from '@/hooks/useGalleryHeight';
+import { useGalleryHeight } from '@/hooks/listing/useGalleryHeight';
 
 import { DetailsSection } from './DetailsSection';
 

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useListingFieldTexts } from '@/hooks/useListingFieldTexts';
+import { useListingFieldTexts } from '@/hooks/listing/useListingFieldTexts';
 import type { Listing } from '@/types/api';
 
 const MAX_TILE_COUNT = 3;

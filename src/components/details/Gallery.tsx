@@ -10,10 +10,10 @@ import { SeekBar } from '@/components/playback/SeekBar';
 import { SoundButton } from '@/components/playback/SoundButton';
 import { Badge } from '@/components/ui/Badge';
 import { Photo } from '@/components/ui/Photo';
+import { useListingView } from '@/hooks/listing/useListingView';
+import { useVideoPlayers } from '@/hooks/playback/useVideoPlayers';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
-import { useListingView } from '@/hooks/useListingView';
-import { useVideoPlayers } from '@/hooks/useVideoPlayers';
-import { getListingPhotos, getListingVideo } from '@/lib/listingMedia';
+import { getListingPhotos, getListingVideo } from '@/lib/listing/listingMedia';
 import type { Listing, Media } from '@/types/api';
 
 interface GalleryProps {

@@ -8,8 +8,8 @@ import { FavouriteButton } from '@/components/listing/FavouriteButton';
 import { ModerationMenu } from '@/components/moderation/ModerationMenu';
 import { IconButton } from '@/components/ui/IconButton';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
-import { useGalleryHeight } from '@/hooks/useGalleryHeight';
-import { useShareListing } from '@/hooks/useShareListing';
+import { useGalleryHeight } from '@/hooks/listing/useGalleryHeight';
+import { useShareListing } from '@/hooks/listing/useShareListing';
 import type { Listing } from '@/types/api';
 
 import { DetailsActionBar } from './DetailsActionBar';

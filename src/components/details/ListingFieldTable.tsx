@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { DetailTable } from '@/components/ui/DetailTable';
+import { LISTING_FIELD_NAMES, useListingFieldTexts } from '@/hooks/listing/useListingFieldTexts';
 import { useFormatters } from '@/hooks/useFormatters';
-import { LISTING_FIELD_NAMES, useListingFieldTexts } from '@/hooks/useListingFieldTexts';
 import type { Listing } from '@/types/api';
 
 export function ListingFieldTable({ listing }: { listing: Listing }) {

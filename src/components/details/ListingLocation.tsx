@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MiniMap } from '@/components/map/MiniMap';
 import { Button } from '@/components/ui/Button';
-import { useListingFormatters } from '@/hooks/useListingFormatters';
+import { useListingFormatters } from '@/hooks/listing/useListingFormatters';
 import { openInMaps } from '@/lib/externalApps';
 import type { Listing } from '@/types/api';
 

@@ -6,8 +6,8 @@ import { ListingPrice } from '@/components/listing/ListingPrice';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useListingFormatters } from '@/hooks/listing/useListingFormatters';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useListingFormatters } from '@/hooks/useListingFormatters';
 import type { Listing } from '@/types/api';
 
 import { FactTiles } from './FactTiles';

@@ -6,8 +6,8 @@ import { Badge } from '@/components/ui/Badge';
 import { Photo } from '@/components/ui/Photo';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
-import { useListingFormatters } from '@/hooks/useListingFormatters';
-import { getListingCover } from '@/lib/listingMedia';
+import { useListingFormatters } from '@/hooks/listing/useListingFormatters';
+import { getListingCover } from '@/lib/listing/listingMedia';
 import type { Listing } from '@/types/api';
 
 export function ComparisonColumnHeader({ listing }: { listing: Listing }) {

@@ -8,10 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { useFormatListingFields } from '@/hooks/listing/useListingFieldTexts';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useFormatListingFields } from '@/hooks/useListingFieldTexts';
 import { useScreenBottom } from '@/hooks/useScreenBottom';
-import { getRoundedPricePerM2, hasLowestPricePerM2 } from '@/lib/comparison';
+import { getRoundedPricePerM2, hasLowestPricePerM2 } from '@/lib/listing/comparison';
 import type { Listing } from '@/types/api';
 
 import { ComparisonColumnHeader } from './ComparisonColumnHeader';

@@ -10,9 +10,9 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedCardList } from '@/components/ui/PagedCardList';
 import { Screen } from '@/components/ui/Screen';
-import { useComparisonSelection } from '@/hooks/useComparisonSelection';
-import { useFavourites } from '@/hooks/useFavourites';
-import { MIN_COMPARED_LISTINGS } from '@/lib/comparison';
+import { useComparisonSelection } from '@/hooks/favourites/useComparisonSelection';
+import { useFavourites } from '@/hooks/favourites/useFavourites';
+import { MIN_COMPARED_LISTINGS } from '@/lib/listing/comparison';
 import { flattenPages } from '@/lib/pagination';
 import type { Listing } from '@/types/api';
 

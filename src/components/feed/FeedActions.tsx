@@ -13,12 +13,12 @@ import { FavouriteButton } from '@/components/listing/FavouriteButton';
 import { SoundButton } from '@/components/playback/SoundButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useCallAdvertiser } from '@/hooks/useCallAdvertiser';
+import { useMessageAdvertiser } from '@/hooks/chat/useMessageAdvertiser';
+import { useCallAdvertiser } from '@/hooks/listing/useCallAdvertiser';
+import { useIsListingOwner } from '@/hooks/listing/useIsListingOwner';
+import { useShareListing } from '@/hooks/listing/useShareListing';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useIsListingOwner } from '@/hooks/useIsListingOwner';
-import { useMessageAdvertiser } from '@/hooks/useMessageAdvertiser';
-import { useShareListing } from '@/hooks/useShareListing';
-import { getListingVideo } from '@/lib/listingMedia';
+import { getListingVideo } from '@/lib/listing/listingMedia';
 import type { Listing } from '@/types/api';
 
 export const FeedActions = memo(function FeedActions({ listing }: { listing: Listing }) {

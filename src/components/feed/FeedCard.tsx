@@ -2,9 +2,9 @@ import type { VideoPlayer } from 'expo-video';
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { useFavourite } from '@/hooks/useFavourite';
-import { useListingView } from '@/hooks/useListingView';
-import { getListingVideo } from '@/lib/listingMedia';
+import { useFavourite } from '@/hooks/favourites/useFavourite';
+import { useListingView } from '@/hooks/listing/useListingView';
+import { getListingVideo } from '@/lib/listing/listingMedia';
 import type { Listing } from '@/types/api';
 
 import { FeedActions } from './FeedActions';

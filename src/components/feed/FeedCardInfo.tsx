@@ -9,7 +9,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { LISTING_TYPE_ICONS } from '@/constants/listing';
-import { useListingFormatters } from '@/hooks/useListingFormatters';
+import { useListingFormatters } from '@/hooks/listing/useListingFormatters';
 import { isolateText } from '@/lib/textDirection';
 import type { Listing } from '@/types/api';
 

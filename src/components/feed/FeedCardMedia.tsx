@@ -1,6 +1,6 @@
 import type { VideoPlayer } from 'expo-video';
 
-import { getListingPhotos, getListingVideo } from '@/lib/listingMedia';
+import { getListingPhotos, getListingVideo } from '@/lib/listing/listingMedia';
 import type { Listing } from '@/types/api';
 
 import { FeedPhotos } from './FeedPhotos';

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { ThemeView } from '@/components/ui/ThemeView';
+import { useVideoPlayers } from '@/hooks/playback/useVideoPlayers';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
-import { useVideoPlayers } from '@/hooks/useVideoPlayers';
 import type { Listing } from '@/types/api';
 
 import { FeedCardInfo } from './FeedCardInfo';

@@ -3,8 +3,8 @@ import { useEffect, useMemo, useState } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useFeedPlayers } from '@/hooks/useFeedPlayers';
-import { useFeedPosition } from '@/hooks/useFeedPosition';
+import { useFeedPlayers } from '@/hooks/feed/useFeedPlayers';
+import { useFeedPosition } from '@/hooks/feed/useFeedPosition';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useThemeColors } from '@/hooks/useThemeColors';

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
+import { useInspectionFormatters } from '@/hooks/inspection/useInspectionFormatters';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useInspectionFormatters } from '@/hooks/useInspectionFormatters';
 import { useSignedInUser } from '@/hooks/useSignedInUser';
-import { isScheduled } from '@/lib/inspectionSchedule';
+import { isScheduled } from '@/lib/inspection/inspectionSchedule';
 import type { InspectionRequest } from '@/types/api';
 
 function getAppointmentState(

@@ -8,9 +8,9 @@ import { Keyboard, Pressable, View } from 'react-native';
 import type { DatePickerProps } from '@/adapters/date-picker/DatePickerAdapter';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useInspectionFormatters } from '@/hooks/inspection/useInspectionFormatters';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useInspectionFormatters } from '@/hooks/useInspectionFormatters';
-import { getRiyadhDay } from '@/lib/inspectionSchedule';
+import { getRiyadhDay } from '@/lib/inspection/inspectionSchedule';
 import { buildRiyadhInstant } from '@/lib/riyadhTime';
 
 import { DatePickerPrompt } from './DatePickerPrompt';

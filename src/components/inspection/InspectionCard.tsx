@@ -6,8 +6,8 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
-import { useInspectionFormatters } from '@/hooks/useInspectionFormatters';
-import { useListingFormatters } from '@/hooks/useListingFormatters';
+import { useInspectionFormatters } from '@/hooks/inspection/useInspectionFormatters';
+import { useListingFormatters } from '@/hooks/listing/useListingFormatters';
 import type { InspectionRequest } from '@/types/api';
 
 interface InspectionCardProps {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { QueryView } from '@/components/ui/QueryView';
-import { useInspection } from '@/hooks/useInspections';
+import { useInspection } from '@/hooks/inspection/useInspections';
 import type { InspectionRequest } from '@/types/api';
 
 import { InspectionSkeleton } from './InspectionSkeleton';

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useOpenInspection } from '@/hooks/useInspections';
+import { useOpenInspection } from '@/hooks/inspection/useInspections';
 import { useSignedInUser } from '@/hooks/useSignedInUser';
 import { requireSignIn } from '@/lib/guards';
 import type { Listing } from '@/types/api';

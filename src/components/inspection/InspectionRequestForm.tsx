@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { DiscardChangesGuard } from '@/components/ui/DiscardChangesGuard';
 import { OnlineButton } from '@/components/ui/OnlineButton';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { useInspectionRequestForm } from '@/hooks/useInspectionRequestForm';
+import { useInspectionRequestForm } from '@/hooks/inspection/useInspectionRequestForm';
 import type { Listing } from '@/types/api';
 
 import { RequestContactCard } from './RequestContactCard';

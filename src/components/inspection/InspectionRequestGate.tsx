@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { NotFoundState } from '@/components/ui/NotFoundState';
 import { QueryView } from '@/components/ui/QueryView';
-import { useOpenInspection } from '@/hooks/useInspections';
-import { useListing } from '@/hooks/useListing';
+import { useOpenInspection } from '@/hooks/inspection/useInspections';
+import { useListing } from '@/hooks/listing/useListing';
 import { useSignedInUser } from '@/hooks/useSignedInUser';
 
 import { InspectionRequestForm } from './InspectionRequestForm';

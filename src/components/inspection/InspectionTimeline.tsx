@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
-import { useInspectionFormatters } from '@/hooks/useInspectionFormatters';
+import { useInspectionFormatters } from '@/hooks/inspection/useInspectionFormatters';
 import { useSignedInUser } from '@/hooks/useSignedInUser';
-import { buildTimeline, type TimelineStep } from '@/lib/inspectionTimeline';
+import { buildTimeline, type TimelineStep } from '@/lib/inspection/inspectionTimeline';
 import type { InspectionRequest } from '@/types/api';
 
 import { TimelineRail } from './TimelineRail';

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedCardList } from '@/components/ui/PagedCardList';
 import { INSPECTION_STEPS } from '@/constants/inspection';
-import { useOwnInspections } from '@/hooks/useInspections';
+import { useOwnInspections } from '@/hooks/inspection/useInspections';
 import { openTab } from '@/lib/navigation';
 import type { InspectionStatus } from '@/types/api';
 

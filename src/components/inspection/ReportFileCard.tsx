@@ -8,7 +8,7 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { BYTES_PER_MEGABYTE } from '@/constants/inspection';
-import { useOpenReport } from '@/hooks/useInspectionReport';
+import { useOpenReport } from '@/hooks/inspection/useInspectionReport';
 import type { InspectionRequest } from '@/types/api';
 
 export function ReportFileCard({ inspection }: { inspection: InspectionRequest }) {

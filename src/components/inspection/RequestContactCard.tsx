@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_NOTES_LENGTH } from '@/constants/inspection';
-import type { InspectionRequestValues } from '@/lib/inspectionSchemas';
+import type { InspectionRequestValues } from '@/lib/inspection/inspectionSchemas';
 
 export function RequestContactCard({ control }: { control: Control<InspectionRequestValues> }) {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { DetailTable } from '@/components/ui/DetailTable';
 import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
-import { useInspectionFormatters } from '@/hooks/useInspectionFormatters';
+import { useInspectionFormatters } from '@/hooks/inspection/useInspectionFormatters';
 import { formatPhone } from '@/lib/phone';
 import type { InspectionRequest } from '@/types/api';
 

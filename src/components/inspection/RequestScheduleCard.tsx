@@ -8,8 +8,8 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { INSPECTION_SLOTS, MAX_BOOKING_DAYS_AHEAD } from '@/constants/inspection';
 import { useFormatters } from '@/hooks/useFormatters';
-import { getRiyadhDay } from '@/lib/inspectionSchedule';
-import type { InspectionRequestValues } from '@/lib/inspectionSchemas';
+import { getRiyadhDay } from '@/lib/inspection/inspectionSchedule';
+import type { InspectionRequestValues } from '@/lib/inspection/inspectionSchemas';
 
 import { DatePickerField } from './DatePickerField';
 import { UpcomingDays } from './UpcomingDays';

@@ -9,7 +9,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Icon } from '@/components/ui/Icon';
 import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Text } from '@/components/ui/Text';
-import { useCancelInspection } from '@/hooks/useInspectionMutations';
+import { useCancelInspection } from '@/hooks/inspection/useInspectionMutations';
 import type { InspectionRequest } from '@/types/api';
 
 /** Cancel while it is allowed, then why it is not, and a new request after a cancellation. */

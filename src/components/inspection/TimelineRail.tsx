@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import type { TimelineStep } from '@/lib/inspectionTimeline';
+import type { TimelineStep } from '@/lib/inspection/inspectionTimeline';
 
 const MARKER_CLASSES = {
   done: 'border-primary bg-primary',

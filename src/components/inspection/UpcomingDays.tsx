@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { useInspectionFormatters } from '@/hooks/inspection/useInspectionFormatters';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useInspectionFormatters } from '@/hooks/useInspectionFormatters';
-import { getRiyadhDay } from '@/lib/inspectionSchedule';
+import { getRiyadhDay } from '@/lib/inspection/inspectionSchedule';
 
 const DAYS_AHEAD = [1, 2, 3, 4];
 

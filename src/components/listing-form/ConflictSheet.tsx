@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import type { ListingSaver } from '@/hooks/useSaveListing';
+import type { ListingSaver } from '@/hooks/listing-form/useSaveListing';
 
 export function ConflictSheet({ saver }: { saver: ListingSaver }) {
   const { t } = useTranslation();

@@ -12,10 +12,10 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
-import { useDraftSummary } from '@/hooks/useDraftSummary';
-import { useMediaItems } from '@/hooks/useMediaItems';
+import { useDraftSummary } from '@/hooks/listing-form/useDraftSummary';
+import { useMediaItems } from '@/hooks/listing-form/useMediaItems';
+import { discardDraft } from '@/lib/listing-form/localListingData';
 import { getMediaIds } from '@/lib/listing-form/schema';
-import { discardDraft } from '@/lib/localListingData';
 import type { Draft } from '@/store/useDraftStore';
 
 import { UploadSummary } from './media/UploadSummary';

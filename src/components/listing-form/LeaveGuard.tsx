@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useBlockedNavigation } from '@/hooks/useBlockedNavigation';
-import { discardDraft } from '@/lib/localListingData';
+import { discardDraft } from '@/lib/listing-form/localListingData';
 import { type DraftKey, isSameDraft, useDraftStore } from '@/store/useDraftStore';
 
 /** Asks whether to keep the draft when a button, a gesture or a link would close the form. */

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Screen } from '@/components/ui/Screen';
-import { useListingForm } from '@/hooks/useListingForm';
-import { useSaveListing } from '@/hooks/useSaveListing';
+import { useListingForm } from '@/hooks/listing-form/useListingForm';
+import { useSaveListing } from '@/hooks/listing-form/useSaveListing';
 import { useSuccessEffect } from '@/hooks/useSuccessEffect';
 import { FORM_STEPS, type FormStep } from '@/lib/listing-form/steps';
 import { navigateBack } from '@/lib/navigation';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { useMediaItems } from '@/hooks/useMediaItems';
-import { useRemoveListingMedia } from '@/hooks/useRemoveListingMedia';
+import { useMediaItems } from '@/hooks/listing-form/useMediaItems';
+import { useRemoveListingMedia } from '@/hooks/listing-form/useRemoveListingMedia';
 import type { Listing } from '@/types/api';
 
 import { FailedUploads } from './media/FailedUploads';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { useDraftSummary } from '@/hooks/useDraftSummary';
+import { useDraftSummary } from '@/hooks/listing-form/useDraftSummary';
 import type { Draft } from '@/store/useDraftStore';
 
 /** Switches the open form to an unfinished listing. */

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { OnlineButton } from '@/components/ui/OnlineButton';
+import type { ListingFormController } from '@/hooks/listing-form/useListingForm';
+import type { ListingSaver } from '@/hooks/listing-form/useSaveListing';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
-import type { ListingFormController } from '@/hooks/useListingForm';
-import type { ListingSaver } from '@/hooks/useSaveListing';
 import { FORM_STEPS } from '@/lib/listing-form/steps';
 
 interface StepActionsProps {

@@ -10,7 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { IconButton, type IconButtonProps } from '@/components/ui/IconButton';
-import { useFavourite } from '@/hooks/useFavourite';
+import { useFavourite } from '@/hooks/favourites/useFavourite';
 import { useSignedInUser } from '@/hooks/useSignedInUser';
 import type { Listing } from '@/types/api';
 

@@ -9,9 +9,9 @@ import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
+import { useListingFormatters } from '@/hooks/listing/useListingFormatters';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useListingFormatters } from '@/hooks/useListingFormatters';
-import { getListingPhotos, getListingVideo } from '@/lib/listingMedia';
+import { getListingPhotos, getListingVideo } from '@/lib/listing/listingMedia';
 import type { Listing } from '@/types/api';
 
 import { FavouriteButton } from './FavouriteButton';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import type { ThemeColor } from '@/constants/theme';
-import { useListingFormatters } from '@/hooks/useListingFormatters';
+import { useListingFormatters } from '@/hooks/listing/useListingFormatters';
 import type { Listing } from '@/types/api';
 
 interface ListingPriceProps {

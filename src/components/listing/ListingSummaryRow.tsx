@@ -7,8 +7,8 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
-import { useListingFormatters } from '@/hooks/useListingFormatters';
-import { getListingCover } from '@/lib/listingMedia';
+import { useListingFormatters } from '@/hooks/listing/useListingFormatters';
+import { getListingCover } from '@/lib/listing/listingMedia';
 import type { Listing, ListingSummary } from '@/types/api';
 
 interface ListingSummaryRowProps {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAreaListings } from '@/hooks/useAreaListings';
-import type { MapArea } from '@/hooks/useMapSelection';
+import { useAreaListings } from '@/hooks/map/useAreaListings';
+import type { MapArea } from '@/hooks/map/useMapSelection';
 
 import { ListingGoneNotice } from './ListingGoneNotice';
 import { MapListingList } from './MapListingList';

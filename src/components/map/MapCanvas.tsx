@@ -6,10 +6,10 @@ import type { MapMarker, MapViewProps } from '@/adapters/map/MapAdapter';
 import type { ButtonProps } from '@/components/ui/Button';
 import { DirectionView } from '@/components/ui/DirectionView';
 import { Spinner } from '@/components/ui/Spinner';
-import { useMapCamera } from '@/hooks/useMapCamera';
-import { useMapLoading } from '@/hooks/useMapLoading';
+import { useMapCamera } from '@/hooks/map/useMapCamera';
+import { useMapLoading } from '@/hooks/map/useMapLoading';
 import { useAppColorScheme } from '@/hooks/useThemeColors';
-import { calculateRegion, type MapInsets } from '@/lib/mapGeometry';
+import { calculateRegion, type MapInsets } from '@/lib/map/mapGeometry';
 import { useSettingsStore } from '@/store/useSettingsStore';
 import type { Coordinates, MapCamera, MapRegion, MapTarget } from '@/types/geo';
 

@@ -10,9 +10,9 @@ import { Badge } from '@/components/ui/Badge';
 import { Photo } from '@/components/ui/Photo';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { useListingFormatters } from '@/hooks/listing/useListingFormatters';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useListingFormatters } from '@/hooks/useListingFormatters';
-import { getListingCover } from '@/lib/listingMedia';
+import { getListingCover } from '@/lib/listing/listingMedia';
 import type { Listing } from '@/types/api';
 
 export type MapListing = Listing & { distanceKm?: number };

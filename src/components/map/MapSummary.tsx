@@ -7,8 +7,8 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { FLOATING_SHADOW } from '@/constants/theme';
-import { useListingCount } from '@/hooks/useListingCount';
-import { countActiveFilters } from '@/lib/listingFilter';
+import { useListingCount } from '@/hooks/search/useListingCount';
+import { countActiveFilters } from '@/lib/search/listingFilter';
 import { clearFilter, useFilterStore } from '@/store/useFilterStore';
 import type { MapListings } from '@/types/api';
 

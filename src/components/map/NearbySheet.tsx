@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 
 import { CitySheet } from '@/components/search/CitySheet';
 import { IconButton } from '@/components/ui/IconButton';
+import type { Nearby } from '@/hooks/map/useNearby';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { Nearby } from '@/hooks/useNearby';
-import { countActiveFilters } from '@/lib/listingFilter';
+import { countActiveFilters } from '@/lib/search/listingFilter';
 import { clearFilter, useFilterStore } from '@/store/useFilterStore';
 
 import { MapListingList } from './MapListingList';

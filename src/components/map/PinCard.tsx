@@ -1,7 +1,7 @@
 import { BottomSheetView } from '@gorhom/bottom-sheet';
 import { View } from 'react-native';
 
-import { useListing } from '@/hooks/useListing';
+import { useListing } from '@/hooks/listing/useListing';
 import { hasErrorStatus } from '@/lib/apiError';
 
 import { ListingGoneNotice } from './ListingGoneNotice';

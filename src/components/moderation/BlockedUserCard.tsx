@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
-import { useUnblockUser } from '@/hooks/useBlocks';
+import { useUnblockUser } from '@/hooks/moderation/useBlocks';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getDisplayName } from '@/lib/displayName';
 import type { UserBlock } from '@/types/api';

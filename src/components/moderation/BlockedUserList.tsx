@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedCardList } from '@/components/ui/PagedCardList';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { useBlocks } from '@/hooks/useBlocks';
+import { useBlocks } from '@/hooks/moderation/useBlocks';
 
 import { BlockedUserCard } from './BlockedUserCard';
 

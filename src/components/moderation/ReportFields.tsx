@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import type { AbuseReportForm } from '@/hooks/useAbuseReportForm';
+import type { AbuseReportForm } from '@/hooks/moderation/useAbuseReportForm';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { AbuseReason } from '@/types/api';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Sheet, type SheetVisibility } from '@/components/ui/Sheet';
-import { type AbuseReportTarget, useAbuseReportForm } from '@/hooks/useAbuseReportForm';
+import { type AbuseReportTarget, useAbuseReportForm } from '@/hooks/moderation/useAbuseReportForm';
 import type { AbuseReason } from '@/types/api';
 
 import { ReportFields } from './ReportFields';

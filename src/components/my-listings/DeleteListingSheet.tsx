@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { useListingFormatters } from '@/hooks/useListingFormatters';
-import { useDeleteListing } from '@/hooks/useOwnedListingMutations';
+import { useListingFormatters } from '@/hooks/listing/useListingFormatters';
+import { useDeleteListing } from '@/hooks/my-listings/useOwnedListingMutations';
 import { requireOnline } from '@/lib/guards';
 import type { Listing } from '@/types/api';
 

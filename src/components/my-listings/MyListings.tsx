@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { DraftCard } from '@/components/listing-form/DraftCard';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { useDrafts } from '@/hooks/useDrafts';
+import { useDrafts } from '@/hooks/listing-form/useDrafts';
 
 import { NoListingsState } from './NoListingsState';
 import { OwnedListingList } from './OwnedListingList';

@@ -11,8 +11,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { OnlineButton } from '@/components/ui/OnlineButton';
-import { useToggleListingPause } from '@/hooks/useOwnedListingMutations';
-import { useProcessingPoll } from '@/hooks/useProcessingPoll';
+import { useToggleListingPause } from '@/hooks/my-listings/useOwnedListingMutations';
+import { useProcessingPoll } from '@/hooks/my-listings/useProcessingPoll';
 import { requireOnline } from '@/lib/guards';
 import type { Listing } from '@/types/api';
 

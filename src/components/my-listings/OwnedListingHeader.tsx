@@ -6,9 +6,9 @@ import { Badge } from '@/components/ui/Badge';
 import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/components/ui/tones';
+import { useListingFormatters } from '@/hooks/listing/useListingFormatters';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useListingFormatters } from '@/hooks/useListingFormatters';
-import { getListingCover } from '@/lib/listingMedia';
+import { getListingCover } from '@/lib/listing/listingMedia';
 import type { Listing } from '@/types/api';
 
 const STATUS_TONES: Record<Listing['status'], Tone> = {

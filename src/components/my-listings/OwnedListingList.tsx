@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 
 import { PagedCardList } from '@/components/ui/PagedCardList';
-import { useOwnedListings, useOwnerTotals } from '@/hooks/useOwnedListings';
+import { useOwnedListings, useOwnerTotals } from '@/hooks/my-listings/useOwnedListings';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { Listing } from '@/types/api';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { useOwnerTotals } from '@/hooks/useOwnedListings';
+import { useOwnerTotals } from '@/hooks/my-listings/useOwnedListings';
 
 const STATUS_FILTERS = ['all', 'draft', 'processing', 'active', 'paused'] as const;
 

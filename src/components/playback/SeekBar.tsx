@@ -17,7 +17,7 @@ import { DirectionView } from '@/components/ui/DirectionView';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { seekPlayer, TIME_UPDATE_INTERVAL_SECONDS } from '@/lib/videoPlayer';
+import { seekPlayer, TIME_UPDATE_INTERVAL_SECONDS } from '@/lib/playback/videoPlayer';
 
 const PROGRESS_TIMING = { duration: TIME_UPDATE_INTERVAL_SECONDS * 1000, easing: Easing.linear };
 const ACCESSIBILITY_STEP = 0.1;

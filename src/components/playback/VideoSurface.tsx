@@ -3,7 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { Platform, View } from 'react-native';
 
 import { Spinner } from '@/components/ui/Spinner';
-import { useVideoPlayback } from '@/hooks/useVideoPlayback';
+import { useVideoPlayback } from '@/hooks/playback/useVideoPlayback';
 import type { Media } from '@/types/api';
 
 import { CenteredIndicator } from './CenteredIndicator';

@@ -7,8 +7,8 @@ import { Card } from '@/components/ui/Card';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
-import { OPEN_ENDED_BEDROOM_COUNT } from '@/lib/listingFilter';
-import type { SearchFormValues } from '@/lib/searchForm';
+import { OPEN_ENDED_BEDROOM_COUNT } from '@/lib/search/listingFilter';
+import type { SearchFormValues } from '@/lib/search/searchForm';
 
 const BEDROOM_COUNTS = [null, 1, 2, 3, 4, OPEN_ENDED_BEDROOM_COUNT];
 

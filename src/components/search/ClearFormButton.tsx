@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
-import { countActiveFilters } from '@/lib/listingFilter';
-import { searchFormSchema } from '@/lib/searchForm';
+import { countActiveFilters } from '@/lib/search/listingFilter';
+import { searchFormSchema } from '@/lib/search/searchForm';
 
 /** Shown while the form holds anything to clear. */
 export function ClearFormButton({ onPress }: { onPress: () => void }) {

@@ -6,7 +6,7 @@ import { OptionRow } from '@/components/ui/OptionRow';
 import { Sheet, type SheetVisibility } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useDistricts } from '@/hooks/useCities';
-import { toggleValue } from '@/lib/listingFilter';
+import { toggleValue } from '@/lib/search/listingFilter';
 
 import { SearchableOptions } from './SearchableOptions';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { CountBadge } from '@/components/ui/CountBadge';
 import { IconButton, type IconButtonProps } from '@/components/ui/IconButton';
-import { countActiveFilters } from '@/lib/listingFilter';
 import { openTab } from '@/lib/navigation';
+import { countActiveFilters } from '@/lib/search/listingFilter';
 import { useFilterStore } from '@/store/useFilterStore';
 
 export function FilterButton({ variant = 'tint' }: Pick<IconButtonProps, 'variant'>) {

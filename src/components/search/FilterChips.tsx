@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { useFilterChips } from '@/hooks/useFilterChips';
+import { useFilterChips } from '@/hooks/search/useFilterChips';
 import { clearFilter, updateFilter, useFilterStore } from '@/store/useFilterStore';
 
 interface FilterChipsProps {

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useCities, useDistricts } from '@/hooks/useCities';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { SearchFormValues } from '@/lib/searchForm';
+import type { SearchFormValues } from '@/lib/search/searchForm';
 
 import { CitySheet } from './CitySheet';
 import { DistrictSheet } from './DistrictSheet';

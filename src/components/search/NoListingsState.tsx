@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { requireSignIn } from '@/lib/guards';
-import { countActiveFilters } from '@/lib/listingFilter';
+import { countActiveFilters } from '@/lib/search/listingFilter';
 import { clearFilter, useFilterStore } from '@/store/useFilterStore';
 
 export function NoListingsState() {

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { NumberField } from '@/components/ui/NumberField';
 import { Text } from '@/components/ui/Text';
 import type { NumberInputError } from '@/lib/numberInput';
-import type { SearchFormValues } from '@/lib/searchForm';
+import type { SearchFormValues } from '@/lib/search/searchForm';
 
 const BOUNDS = [
   { bound: 'min', suffix: 'Min' },

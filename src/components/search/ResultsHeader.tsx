@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useListingCount } from '@/hooks/useListingCount';
+import { useListingCount } from '@/hooks/search/useListingCount';
 import { useFilterStore } from '@/store/useFilterStore';
 
 import { FilterButton } from './FilterButton';

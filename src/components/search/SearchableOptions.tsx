@@ -11,7 +11,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { TextField } from '@/components/ui/TextField';
 import { useFormatters } from '@/hooks/useFormatters';
-import { filterByName, type NamedOption } from '@/lib/nameSearch';
+import { filterByName, type NamedOption } from '@/lib/search/nameSearch';
 
 const LIST_CONTENT_STYLE = { gap: 8, paddingHorizontal: 16, paddingBottom: 16 };
 

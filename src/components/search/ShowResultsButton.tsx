@@ -2,9 +2,9 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { useListingCount } from '@/hooks/search/useListingCount';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { useListingCount } from '@/hooks/useListingCount';
-import { searchFormSchema } from '@/lib/searchForm';
+import { searchFormSchema } from '@/lib/search/searchForm';
 
 const COUNT_DEBOUNCE_MS = 250;
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Sheet } from '@/components/ui/Sheet';
-import type { ListingSort } from '@/lib/listingFilter';
+import type { ListingSort } from '@/lib/search/listingFilter';
 
 const SORTS: ListingSort[] = ['newest', 'price_asc', 'price_desc'];
 

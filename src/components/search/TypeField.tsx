@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { LISTING_TYPE_ICONS, LISTING_TYPES } from '@/constants/listing';
-import { toggleValue } from '@/lib/listingFilter';
-import type { SearchFormValues } from '@/lib/searchForm';
+import { toggleValue } from '@/lib/search/listingFilter';
+import type { SearchFormValues } from '@/lib/search/searchForm';
 
 export function TypeField() {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import type { ThemeColor } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useThemeColors } from '@/hooks/useThemeColors';
-import { computeAxisStep } from '@/lib/listingStats';
+import { computeAxisStep } from '@/lib/listing/listingStats';
 
 /** The space that the value labels need at the end of the bars. */
 export const AXIS_WIDTH = 32;

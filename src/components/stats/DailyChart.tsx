@@ -6,7 +6,7 @@ import { DirectionView } from '@/components/ui/DirectionView';
 import { Text } from '@/components/ui/Text';
 import { useDirection } from '@/hooks/useDirection';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { StatDay, StatMetric } from '@/lib/listingStats';
+import type { StatDay, StatMetric } from '@/lib/listing/listingStats';
 
 import { AXIS_WIDTH, ChartBars } from './ChartBars';
 import { ChartScrubber } from './ChartScrubber';

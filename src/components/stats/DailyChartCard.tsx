@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { computeWeeklyChangePercent, type StatDay, sumMetric } from '@/lib/listingStats';
+import { computeWeeklyChangePercent, type StatDay, sumMetric } from '@/lib/listing/listingStats';
 
 import { DailyChart, type DailyChartProps } from './DailyChart';
 

@@ -7,8 +7,8 @@ import { Card } from '@/components/ui/Card';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
-import { useListing } from '@/hooks/useListing';
-import { useListingStats } from '@/hooks/useOwnedListings';
+import { useListing } from '@/hooks/listing/useListing';
+import { useListingStats } from '@/hooks/my-listings/useOwnedListings';
 
 import { DailyChartCard } from './DailyChartCard';
 import { StatTiles } from './StatTiles';

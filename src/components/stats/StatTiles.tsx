@@ -11,7 +11,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { type Tone, TONES } from '@/components/ui/tones';
 import { useFormatters } from '@/hooks/useFormatters';
-import { computeLikeRatePercent, sumMetric, WEEK_DAY_COUNT } from '@/lib/listingStats';
+import { computeLikeRatePercent, sumMetric, WEEK_DAY_COUNT } from '@/lib/listing/listingStats';
 import type { Schemas } from '@/types/api';
 
 interface StatTileProps {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TextField } from '@/components/ui/TextField';
 import { LISTING_LIMITS } from '@/constants/listingLimits';
-import { useListingField } from '@/hooks/useListingField';
+import { useListingField } from '@/hooks/listing-form/useListingField';
 import { countCharacters } from '@/lib/listing-form/schema';
 
 /** Has no `maxLength`, which would silently truncate pasted text. */

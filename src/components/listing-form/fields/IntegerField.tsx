@@ -1,5 +1,5 @@
 import { NumberField } from '@/components/ui/NumberField';
-import { useListingField } from '@/hooks/useListingField';
+import { useListingField } from '@/hooks/listing-form/useListingField';
 
 interface IntegerFieldProps {
   name: 'priceSar' | 'areaM2';

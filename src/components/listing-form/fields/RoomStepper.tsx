@@ -9,8 +9,8 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { LISTING_LIMITS } from '@/constants/listingLimits';
+import { useListingField } from '@/hooks/listing-form/useListingField';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useListingField } from '@/hooks/useListingField';
 
 interface RoomStepperProps {
   name: 'bedrooms' | 'bathrooms';

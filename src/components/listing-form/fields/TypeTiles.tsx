@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { LISTING_TYPE_ICONS, LISTING_TYPES } from '@/constants/listing';
-import { useListingField } from '@/hooks/useListingField';
+import { useListingField } from '@/hooks/listing-form/useListingField';
 
 export function TypeTiles() {
   const { t } = useTranslation();

@@ -6,10 +6,10 @@ import { CitySheet } from '@/components/search/CitySheet';
 import { SearchableOptions } from '@/components/search/SearchableOptions';
 import { FieldError } from '@/components/ui/FieldError';
 import { Sheet } from '@/components/ui/Sheet';
+import { useListingField } from '@/hooks/listing-form/useListingField';
+import type { PinPlacement } from '@/hooks/listing-form/usePinPlacement';
 import { useCities, useDistricts } from '@/hooks/useCities';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useListingField } from '@/hooks/useListingField';
-import type { PinPlacement } from '@/hooks/usePinPlacement';
 
 import { SelectField } from './SelectField';
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { type PositionFailure, requestPosition } from '@/lib/location';
+import { type PositionFailure, requestPosition } from '@/lib/map/location';
 import { showToast } from '@/store/useToastStore';
 import type { Coordinates } from '@/types/geo';
 

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Photo } from '@/components/ui/Photo';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import type { FormMedia } from '@/hooks/useFormMedia';
+import type { FormMedia } from '@/hooks/listing-form/useFormMedia';
 
 interface PhotoSheetProps {
   photoId: string;

@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
 import { Text } from '@/components/ui/Text';
 import { LISTING_LIMITS } from '@/constants/listingLimits';
-import type { FormMedia } from '@/hooks/useFormMedia';
+import type { FormMedia } from '@/hooks/listing-form/useFormMedia';
 
 import { AddMediaButton } from './AddMediaButton';
 import { CELL_STYLE, DraggableCell } from './DraggableCell';

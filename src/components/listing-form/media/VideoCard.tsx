@@ -8,8 +8,8 @@ import { FieldError } from '@/components/ui/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { BYTES_PER_MEGABYTE, LISTING_LIMITS } from '@/constants/listingLimits';
+import type { FormMedia } from '@/hooks/listing-form/useFormMedia';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { FormMedia } from '@/hooks/useFormMedia';
 import { getUploadPercent, type MediaItem } from '@/lib/uploads/mediaItem';
 
 import { AddMediaButton } from './AddMediaButton';

@@ -6,8 +6,8 @@ import { Card } from '@/components/ui/Card';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
-import { useDrafts } from '@/hooks/useDrafts';
-import { useListingField } from '@/hooks/useListingField';
+import { useDrafts } from '@/hooks/listing-form/useDrafts';
+import { useListingField } from '@/hooks/listing-form/useListingField';
 
 import { IntegerField } from '../fields/IntegerField';
 import { TypeTiles } from '../fields/TypeTiles';

@@ -11,7 +11,7 @@ import { OptionRow } from '@/components/ui/OptionRow';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { useListingField } from '@/hooks/useListingField';
+import { useListingField } from '@/hooks/listing-form/useListingField';
 import { useSignedInUser } from '@/hooks/useSignedInUser';
 import { formatPhone } from '@/lib/phone';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { useListingField } from '@/hooks/useListingField';
+import { useListingField } from '@/hooks/listing-form/useListingField';
 import { hasBedrooms } from '@/lib/listing-form/schema';
 
 import { DescriptionField } from '../fields/DescriptionField';

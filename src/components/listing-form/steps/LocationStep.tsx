@@ -5,8 +5,8 @@ import { CenterPin } from '@/components/map/CenterPin';
 import { MapCanvas } from '@/components/map/MapCanvas';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Text } from '@/components/ui/Text';
-import { useListingField } from '@/hooks/useListingField';
-import { usePinPlacement } from '@/hooks/usePinPlacement';
+import { useListingField } from '@/hooks/listing-form/useListingField';
+import { usePinPlacement } from '@/hooks/listing-form/usePinPlacement';
 
 import { AreaFields } from '../location/AreaFields';
 import { MyLocationButton } from '../location/MyLocationButton';

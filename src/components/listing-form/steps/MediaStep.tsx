@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { useFormMedia } from '@/hooks/useFormMedia';
+import { useFormMedia } from '@/hooks/listing-form/useFormMedia';
 
 import { PendingUploadsCard } from '../media/PendingUploadsCard';
 import { PhotosCard } from '../media/PhotosCard';

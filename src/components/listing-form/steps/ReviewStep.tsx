@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { FeedCardPreview } from '@/components/feed/FeedCardPreview';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
-import { useListingPreview } from '@/hooks/useListingPreview';
-import { useMediaItems } from '@/hooks/useMediaItems';
+import { useListingPreview } from '@/hooks/listing-form/useListingPreview';
+import { useMediaItems } from '@/hooks/listing-form/useMediaItems';
 import { getMediaIds, type ListingFormValues } from '@/lib/listing-form/schema';
 
 import { PendingUploadsCard } from '../media/PendingUploadsCard';

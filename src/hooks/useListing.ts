@@ -1,8 +1,0 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-
-import { createListingQueryOptions } from '@/lib/listingQuery';
-import type { Listing } from '@/types/api';
-
-export function useListing(listingId: string): UseQueryResult<Listing> {
-  return useQuery(createListingQueryOptions(listingId));
-}
