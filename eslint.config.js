@@ -25,6 +25,11 @@ const DATA_LAYER = {
 };
 const COMPONENTS = { group: ['@/components/*'], message: 'Imports run from components to hooks.' };
 const HOOKS = { group: ['@/hooks/*'], message: 'Imports run from hooks to services and stores.' };
+const ROUTER_PUSH = {
+  object: 'router',
+  property: 'push',
+  message: 'Use router.navigate: with push, a double tap opens the screen twice.',
+};
 
 function restrictImports(files, patterns) {
   return {
@@ -60,6 +65,7 @@ module.exports = defineConfig([
   },
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { ignores: ['**/__tests__/**'], rules: { 'no-restricted-properties': ['error', ROUTER_PUSH] } },
   restrictImports(['index.ts', 'src/**'], [PHONE_ONLY_MODULES]),
   restrictImports(['src/adapters/**'], []),
   restrictImports(['app/**', 'src/components/**'], [PHONE_ONLY_MODULES, DATA_LAYER]),

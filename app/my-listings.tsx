@@ -23,7 +23,7 @@ export default function MyListingsScreen() {
           icon={Plus}
           label={t('myListings.add')}
           className="me-1"
-          onPress={() => requireSignIn(() => router.push('/listings/new'))}
+          onPress={() => requireSignIn(() => router.navigate('/listings/new'))}
         />
       }
     >

@@ -47,7 +47,7 @@ export default function MapScreen() {
         target={target}
         markers={markers}
         insets={{ top: topInset, bottom: bottomInset }}
-        failureAction={{ label: t('map.showList'), onPress: () => router.push('/results') }}
+        failureAction={{ label: t('map.showList'), onPress: () => router.navigate('/results') }}
         onRegionChange={setRegion}
         onMarkerPress={selection.selectMarker}
         onPress={clearSelection}

@@ -23,13 +23,13 @@ export function AccountRows({ user }: { user: User }) {
         icon={UserRound}
         label={t('account.name.label')}
         value={user.displayName}
-        onPress={() => router.push('/account/name')}
+        onPress={() => router.navigate('/account/name')}
       />
       <ListRow
         icon={Smartphone}
         label={t('account.phone.label')}
         value={t(user.phone ? 'account.phone.verified' : 'account.phone.missing')}
-        onPress={() => router.push('/account/phone')}
+        onPress={() => router.navigate('/account/phone')}
       />
       <SwitchRow
         icon={BellRing}
@@ -41,7 +41,7 @@ export function AccountRows({ user }: { user: User }) {
       <ListRow
         icon={Ban}
         label={t('account.profile.blockedUsers')}
-        onPress={() => router.push('/account/blocked')}
+        onPress={() => router.navigate('/account/blocked')}
       />
     </RowGroup>
   );

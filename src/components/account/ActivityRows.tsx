@@ -15,17 +15,17 @@ export function ActivityRows() {
       <ListRow
         icon={Heart}
         label={t('favourites.title')}
-        onPress={() => router.push('/favourites')}
+        onPress={() => router.navigate('/favourites')}
       />
       <ListRow
         icon={House}
         label={t('account.profile.myListings')}
-        onPress={() => router.push('/my-listings')}
+        onPress={() => router.navigate('/my-listings')}
       />
       <ListRow
         icon={ClipboardCheck}
         label={t('account.profile.myInspections')}
-        onPress={() => router.push('/inspections')}
+        onPress={() => router.navigate('/inspections')}
       />
     </RowGroup>
   );

@@ -15,7 +15,7 @@ export function AddListingCard() {
   return (
     <PressableScale
       aria-label={t('listing.actions.add')}
-      onPress={() => requireSignIn(() => router.push('/listings/new'))}
+      onPress={() => requireSignIn(() => router.navigate('/listings/new'))}
     >
       <View className="flex-row items-center gap-3 rounded-2xl border border-gold/30 bg-navy p-4">
         <BrandMark size={40} />

@@ -36,7 +36,7 @@ export function InspectionQueue({ status }: { status: InspectionStatus }) {
         <InspectionCard
           inspection={item}
           footer={<QueueCardFooter inspection={item} />}
-          onPress={() => router.push(`/desk/${item.id}`)}
+          onPress={() => router.navigate(`/desk/${item.id}`)}
         />
       )}
     />

@@ -20,7 +20,7 @@ export function AdvertiserRow({ advertiser }: { advertiser: Listing['owner'] }) 
       role="link"
       aria-label={name}
       className="min-h-11 flex-row items-center gap-3 active:opacity-70"
-      onPress={() => router.push(`/advertisers/${advertiser.id}`)}
+      onPress={() => router.navigate(`/advertisers/${advertiser.id}`)}
     >
       <Avatar name={advertiser.displayName} />
       <View className="flex-1">

@@ -56,14 +56,14 @@ function OwnerActions({ listingId }: { listingId: string }) {
         icon={Pencil}
         label={t('common.edit')}
         className="flex-1"
-        onPress={() => router.push(`/listings/${listingId}/edit`)}
+        onPress={() => router.navigate(`/listings/${listingId}/edit`)}
       />
       <Button
         variant="secondary"
         icon={ChartColumn}
         label={t('listing.actions.stats')}
         className="flex-1"
-        onPress={() => router.push(`/listings/${listingId}/stats`)}
+        onPress={() => router.navigate(`/listings/${listingId}/stats`)}
       />
     </>
   );

@@ -20,7 +20,7 @@ export function ComparisonColumnHeader({ listing }: { listing: Listing }) {
       role="link"
       aria-label={formatListingTitle(listing)}
       className="flex-1"
-      onPress={() => router.push(`/listings/${listing.id}`)}
+      onPress={() => router.navigate(`/listings/${listing.id}`)}
     >
       <View className="gap-1.5 px-1.5">
         <View>

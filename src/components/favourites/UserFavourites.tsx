@@ -71,7 +71,7 @@ export function UserFavourites() {
             disabled={selectedIds.length < MIN_COMPARED_LISTINGS}
             className="flex-1"
             onPress={() =>
-              router.push({ pathname: '/compare', params: { ids: selectedIds.join(',') } })
+              router.navigate({ pathname: '/compare', params: { ids: selectedIds.join(',') } })
             }
           />
         </ActionBar>

@@ -46,7 +46,7 @@ export const FeedActions = memo(function FeedActions({ listing }: { listing: Lis
     <View pointerEvents="box-none" className="items-center gap-3">
       {getListingVideo(listing) && <SoundButton />}
       {isOwner ? (
-        renderAction('stats', ChartColumn, () => router.push(`/listings/${listing.id}/stats`))
+        renderAction('stats', ChartColumn, () => router.navigate(`/listings/${listing.id}/stats`))
       ) : (
         <>
           <View className="items-center rounded-full bg-black/55 pb-2">
@@ -70,7 +70,7 @@ export const FeedActions = memo(function FeedActions({ listing }: { listing: Lis
         variant="gold"
         icon={Info}
         label={t('listing.actions.details')}
-        onPress={() => router.push(`/listings/${listing.id}`)}
+        onPress={() => router.navigate(`/listings/${listing.id}`)}
       />
     </View>
   );

@@ -23,8 +23,8 @@ function InspectionOffer({ listingId }: { listingId: string }) {
   const { data: inspection } = useOpenInspection(listingId);
 
   function openInspection(): void {
-    if (inspection) router.push(`/inspections/${inspection.id}`);
-    else requireSignIn(() => router.push(`/listings/${listingId}/request-inspection`));
+    if (inspection) router.navigate(`/inspections/${inspection.id}`);
+    else requireSignIn(() => router.navigate(`/listings/${listingId}/request-inspection`));
   }
 
   return (

@@ -33,7 +33,7 @@ export function OwnInspectionList() {
       renderItem={({ item }) => (
         <InspectionCard
           inspection={item}
-          onPress={() => router.push(`/inspections/${item.id}`)}
+          onPress={() => router.navigate(`/inspections/${item.id}`)}
           footer={
             <>
               <InspectionStatusBadge inspection={item} />

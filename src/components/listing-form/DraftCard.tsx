@@ -28,7 +28,7 @@ export function DraftCard({ draft }: { draft: Draft }) {
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   function openDraft(): void {
-    router.push(
+    router.navigate(
       editBaseline ? `/listings/${listingId}/edit` : `/listings/new?draftId=${listingId}`,
     );
   }

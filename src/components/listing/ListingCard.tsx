@@ -45,7 +45,7 @@ export function ListingCard({ listing, selection }: ListingCardProps) {
         aria-checked={selection?.isSelected}
         aria-label={`${title}, ${formatListingPrice(listing)}`}
         className="active:opacity-80"
-        onPress={selection?.onToggle ?? (() => router.push(`/listings/${listing.id}`))}
+        onPress={selection?.onToggle ?? (() => router.navigate(`/listings/${listing.id}`))}
       >
         <View>
           <Photo url={cover?.thumbUrl} blurhash={cover?.blurhash} className="h-[200px]" />

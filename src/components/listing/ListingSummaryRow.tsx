@@ -30,7 +30,7 @@ export function ListingSummaryRow({ listing, className }: ListingSummaryRowProps
       aria-label={title}
       disabled={!isActive}
       className={clsx('flex-row items-center gap-3 active:opacity-70', className)}
-      onPress={() => router.push(`/listings/${listing.id}`)}
+      onPress={() => router.navigate(`/listings/${listing.id}`)}
     >
       <Photo url={cover?.thumbUrl} blurhash={cover?.blurhash} className="size-14 rounded-xl" />
       <View className="flex-1">

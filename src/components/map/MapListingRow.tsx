@@ -32,7 +32,7 @@ export function MapListingRow({ listing }: { listing: MapListing }) {
         role="link"
         aria-label={[title, formatListingPrice(listing), distanceLabel].filter(Boolean).join(', ')}
         className="flex-row gap-3 px-4 py-2 active:opacity-70"
-        onPress={() => router.push(`/listings/${listing.id}`)}
+        onPress={() => router.navigate(`/listings/${listing.id}`)}
       >
         <View>
           <Photo

@@ -22,7 +22,7 @@ export function NoListingsState({ filter, onShowAll }: NoListingsStateProps) {
       hint={t(`myListings.empty.${filter}.hint`)}
       action={
         filter === 'all'
-          ? { label: t('listing.actions.add'), onPress: () => router.push('/listings/new') }
+          ? { label: t('listing.actions.add'), onPress: () => router.navigate('/listings/new') }
           : { label: t('myListings.showAll'), variant: 'secondary', onPress: onShowAll }
       }
     />

@@ -43,7 +43,7 @@ export function OwnedListingCard({ listing, onDelete }: OwnedListingCardProps) {
             icon={Pencil}
             label={t('common.edit')}
             className="grow"
-            onPress={() => router.push(`/listings/${listing.id}/edit`)}
+            onPress={() => router.navigate(`/listings/${listing.id}/edit`)}
           />
           {listing.status !== 'processing' && (
             <OnlineButton

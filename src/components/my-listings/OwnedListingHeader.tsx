@@ -33,7 +33,7 @@ export function OwnedListingHeader({ listing }: { listing: Listing }) {
       role="link"
       aria-label={`${title}, ${price}, ${statusLabel}`}
       className="flex-row items-center gap-3 active:opacity-70"
-      onPress={() => router.push(`/listings/${listing.id}`)}
+      onPress={() => router.navigate(`/listings/${listing.id}`)}
     >
       <Photo url={cover?.thumbUrl} blurhash={cover?.blurhash} className="size-24 rounded-tile" />
       <View className="flex-1 gap-0.5">

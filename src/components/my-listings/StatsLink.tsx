@@ -24,7 +24,7 @@ export function StatsLink({ listing: { id, viewCount, likeCount } }: { listing: 
       role="link"
       aria-label={label}
       className="min-h-11 flex-row items-center gap-1 rounded-xl bg-field pe-2 ps-3 active:opacity-70"
-      onPress={() => router.push(`/listings/${id}/stats`)}
+      onPress={() => router.navigate(`/listings/${id}/stats`)}
     >
       <View className="flex-1 flex-row flex-wrap gap-x-4">
         <View className="flex-row items-center gap-1.5">

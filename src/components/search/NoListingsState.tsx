@@ -26,7 +26,7 @@ export function NoListingsState() {
       hint={t('search.noListings.hint')}
       action={{
         label: t('listing.actions.add'),
-        onPress: () => requireSignIn(() => router.push('/listings/new')),
+        onPress: () => requireSignIn(() => router.navigate('/listings/new')),
       }}
     />
   );

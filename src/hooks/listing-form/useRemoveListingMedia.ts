@@ -21,7 +21,7 @@ export function useRemoveListingMedia(listing: Listing): (mediaId: string) => vo
     if (keptMedia.some((media) => media.kind === 'photo')) {
       requireOnline(() => mutate(keptMedia.map((media) => media.id)));
     } else {
-      router.push(`/listings/${listing.id}/edit?step=media`);
+      router.navigate(`/listings/${listing.id}/edit?step=media`);
     }
   };
 }

@@ -30,7 +30,7 @@ export function useToggleListingPause(): UseMutationResult<Listing, Error, Listi
       if (!isRuleViolation(error)) return;
       const action = {
         label: t('common.edit'),
-        onPress: () => router.push(`/listings/${id}/edit`),
+        onPress: () => router.navigate(`/listings/${id}/edit`),
       };
       showToast({ message: t('myListings.resumeNeedsEdit'), tone: 'error', action });
     },

@@ -68,7 +68,7 @@ function PhoneNotice({ isPhoneShown }: { isPhoneShown: boolean }) {
         variant="secondary"
         size="medium"
         label={t('listingForm.contact.addPhone')}
-        onPress={() => router.push('/account/phone')}
+        onPress={() => router.navigate('/account/phone')}
       />
     );
   }
