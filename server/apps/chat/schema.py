@@ -33,4 +33,4 @@ class SocketSchemaGenerator(SchemaGenerator):
             inspector.resolve_serializer(client_payload, "request")
         for server_payload in SERVER_PAYLOADS:
             inspector.resolve_serializer(server_payload, "response")
-        return super().parse(input_request, public)
+        return super().parse(input_request, public)  # type: ignore[no-untyped-call]

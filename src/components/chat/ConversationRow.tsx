@@ -21,7 +21,8 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
   const { formatPartyName, formatLastMessageTime } = useChatFormatters();
   const message = useThreadMessages(conversation, lastMessage ? [lastMessage] : []).at(-1);
   const isUnread = unreadCount > 0;
-  const draft = useChatStore(({ drafts }) => (isUnread ? undefined : drafts[id]?.trim()));
+  const isDraftHidden = isUnread || conversation.readOnlyReason !== null;
+  const draft = useChatStore(({ drafts }) => (isDraftHidden ? undefined : drafts[id]?.trim()));
 
   const name = formatPartyName(otherParty);
   const title = formatListingTitle(listing);
