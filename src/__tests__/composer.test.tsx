@@ -47,6 +47,17 @@ it('retries a refused message with the same id', async () => {
   expect(getSentData('message:send')).toEqual([sent, sent]);
 });
 
+it('deletes a refused message after confirmation', async () => {
+  await renderChat();
+  const sent = await sendMessage('Hello');
+  await receiveFrame('error', { id: sent.id, code: 'throttled' });
+
+  await pressByRole('button', 'Remove');
+  await pressByRole('button', 'Delete');
+
+  expect(screen.queryByText('Hello')).toBeNull();
+});
+
 it.each([
   ['the network is down', () => act(() => onlineManager.setOnline(false))],
   ['the socket has dropped', () => closeSocket()],

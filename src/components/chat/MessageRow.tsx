@@ -2,13 +2,11 @@ import clsx from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Text } from '@/components/ui/Text';
 import { useChatFormatters } from '@/hooks/chat/useChatFormatters';
-import { dequeueMessage, enqueueMessage } from '@/lib/chat/outbox';
 import { getMessagePosition, type ThreadMessage } from '@/lib/chat/threadMessages';
 
+import { FailedMessageActions } from './FailedMessageActions';
 import { MessageBubble } from './MessageBubble';
 
 function DaySeparator({ sentAt }: { sentAt: string }) {
@@ -33,31 +31,6 @@ function UnreadSeparator() {
         {t('chat.newMessages')}
       </Text>
       <View className="h-px flex-1 bg-primary/30" />
-    </View>
-  );
-}
-
-function FailedMessageActions({ message }: { message: ThreadMessage }) {
-  const { t } = useTranslation();
-  const { id, conversationId, text } = message;
-
-  return (
-    <View className="flex-row flex-wrap items-center justify-end gap-x-2">
-      <Text role="alert" variant="chip" color="danger">
-        {t('chat.status.failed')}
-      </Text>
-      <OnlineButton
-        size="small"
-        variant="outline"
-        label={t('common.retry')}
-        onPress={() => enqueueMessage(conversationId, text, id)}
-      />
-      <Button
-        size="small"
-        variant="ghost"
-        label={t('common.delete')}
-        onPress={() => dequeueMessage(id)}
-      />
     </View>
   );
 }

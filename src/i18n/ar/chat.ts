@@ -4,7 +4,7 @@ import type { chat as english } from '../en/chat';
 export const chat: ArabicTexts<typeof english> = {
   guest: {
     title: 'تواصل مع المعلنين مباشرة',
-    hint: 'سجّل الدخول لتسأل عن أي عقار وتجد كل محادثاتك في مكان واحد.',
+    hint: 'سجّل الدخول لتسأل عن أي عقار وتتابع محادثاتك.',
   },
   empty: {
     title: 'لا توجد محادثات بعد',
@@ -45,6 +45,7 @@ export const chat: ArabicTexts<typeof english> = {
     tooLong: 'الرسالة طويلة. اختصرها أو أرسلها على أجزاء.',
   },
   status: { sending: 'جارٍ الإرسال', sent: 'أُرسلت', read: 'قُرئت', failed: 'لم تُرسل' },
+  deleteUnsent: { title: 'حذف هذه الرسالة؟', message: 'لم تُرسل الرسالة، وستفقد نصها.' },
   readOnly: {
     listing_removed: 'حُذف هذا الإعلان، والمحادثة متاحة للقراءة فقط.',
     user_deleted: 'حذف هذا المستخدم حسابه، والمحادثة متاحة للقراءة فقط.',

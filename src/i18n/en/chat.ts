@@ -38,6 +38,10 @@ export const chat = {
     tooLong: 'This message is too long. Shorten it, or send it in parts.',
   },
   status: { sending: 'Sending', sent: 'Sent', read: 'Read', failed: 'Not sent' },
+  deleteUnsent: {
+    title: 'Delete this message?',
+    message: "It hasn't been sent, so its text will be lost.",
+  },
   readOnly: {
     listing_removed: 'This listing was removed, so the conversation is read-only.',
     user_deleted: 'This person deleted their account, so the conversation is read-only.',
