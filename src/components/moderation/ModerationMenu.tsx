@@ -40,15 +40,17 @@ export function ModerationMenu({ user, listingId, variant }: ModerationMenuProps
   const profile = usePublicProfile(user.id, { enabled: !listingId });
   const isBlocked = !listingId && profile.data?.isBlocked;
   const unblock = useUnblockUser();
-  const block = useBlockUser(() => {
-    closeSheet();
-    if (listingId) navigateBack();
-  });
+  const block = useBlockUser();
   if (viewer?.id === user.id) return null;
 
   function openGuardedSheet(sheetName: SheetName): void {
     closeSheet();
     requireSignIn(() => setOpenSheet(sheetName));
+  }
+
+  function handleBlocked(): void {
+    closeSheet();
+    if (listingId) navigateBack();
   }
 
   function unblockUser(): void {
@@ -111,7 +113,7 @@ export function ModerationMenu({ user, listingId, variant }: ModerationMenuProps
         isOpen={openSheet === 'block'}
         isPending={block.isPending}
         onClose={closeSheet}
-        onConfirm={() => requireOnline(() => block.mutate(user.id))}
+        onConfirm={() => requireOnline(() => block.mutate(user.id, { onSuccess: handleBlocked }))}
       />
     </>
   );

@@ -13,13 +13,11 @@ export function useBlocks(): PagedQueryResult<UserBlock> {
   return useInfiniteQuery({ queryKey: ['blocks'], ...createCursorOptions(fetchBlocks) });
 }
 
-export function useBlockUser(onBlocked: () => void): BlockMutation {
+export function useBlockUser(): BlockMutation {
   return useMutation({
     mutationFn: blockUser,
-    onSuccess: () => {
-      onBlocked();
-      return applyBlockChange(i18n.t('moderation.block.done'));
-    },
+    // Not awaited: the refetch hides the listing, and its screen must close before that.
+    onSuccess: () => void applyBlockChange(i18n.t('moderation.block.done')),
   });
 }
 
