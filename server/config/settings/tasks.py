@@ -6,9 +6,17 @@ from config.settings.databases import REDIS_URL
 
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    # With it, a Celery 5.7 worker exits if Redis stops during a task. It would redeliver the task
+    # of a killed worker after an hour; the periodic tasks below do that within a minute.
+    "ack_emulation": False,
+    # Without these, an unresponsive Redis blocks every request that enqueues a task.
+    "socket_connect_timeout": 2,
+    "socket_timeout": 5,
+}
 CELERY_TASK_DEFAULT_QUEUE = "default"
 CELERY_TASK_IGNORE_RESULT = True
-# With these two, the task of a killed worker is delivered again. Tasks must be idempotent.
+# With these two, the task of a killed pool process is delivered again. Tasks must be idempotent.
 CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_REJECT_ON_WORKER_LOST = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
