@@ -5,7 +5,7 @@ info:
 paths:
   /abuse-reports:
     post:
-      operationId: abuse_reports_create
+      operationId: abuseReportsCreate
       tags:
       - abuse-reports
       requestBody:
@@ -27,7 +27,7 @@ paths:
           $ref: '#/components/responses/ApiError'
   /auth/request-code:
     post:
-      operationId: auth_request_code_create
+      operationId: authRequestCodeCreate
       tags:
       - auth
       requestBody:
@@ -45,7 +45,7 @@ paths:
           $ref: '#/components/responses/ApiError'
   /auth/sign-out:
     post:
-      operationId: auth_sign_out_create
+      operationId: authSignOutCreate
       tags:
       - auth
       security:
@@ -57,7 +57,7 @@ paths:
           $ref: '#/components/responses/ApiError'
   /auth/verify:
     post:
-      operationId: auth_verify_create
+      operationId: authVerifyCreate
       tags:
       - auth
       requestBody:
@@ -79,7 +79,7 @@ paths:
           $ref: '#/components/responses/ApiError'
   /blocks:
     get:
-      operationId: blocks_list
+      operationId: blocksList
       parameters:
       - name: cursor
         in: query
@@ -99,9 +99,9 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
-  /blocks/{user_id}:
+  /blocks/{userId}:
     put:
-      operationId: blocks_update
+      operationId: blocksUpdate
       parameters:
       - in: path
         name: userId
@@ -119,7 +119,7 @@ paths:
         4XX:
           $ref: '#/components/responses/ApiError'
     delete:
-      operationId: blocks_destroy
+      operationId: blocksDestroy
       parameters:
       - in: path
         name: userId
@@ -138,7 +138,7 @@ paths:
           $ref: '#/components/responses/ApiError'
   /cities:
     get:
-      operationId: cities_list
+      operationId: citiesList
       description: Enabled cities, largest first.
       tags:
       - cities
@@ -156,9 +156,9 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
-  /cities/{city_id}/districts:
+  /cities/{cityId}/districts:
     get:
-      operationId: cities_districts_list
+      operationId: citiesDistrictsList
       description: Districts of an enabled city.
       parameters:
       - in: path
@@ -184,7 +184,7 @@ paths:
           $ref: '#/components/responses/ApiError'
   /conversations:
     get:
-      operationId: conversations_list
+      operationId: conversationsList
       parameters:
       - name: cursor
         in: query
@@ -205,7 +205,7 @@ paths:
         4XX:
           $ref: '#/components/responses/ApiError'
     post:
-      operationId: conversations_create
+      operationId: conversationsCreate
       tags:
       - conversations
       requestBody:
@@ -231,9 +231,9 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
-  /conversations/{conversation_id}:
+  /conversations/{conversationId}:
     get:
-      operationId: conversations_retrieve
+      operationId: conversationsRetrieve
       parameters:
       - in: path
         name: conversationId
@@ -254,9 +254,9 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
-  /conversations/{conversation_id}/messages:
+  /conversations/{conversationId}/messages:
     get:
-      operationId: conversations_messages_list
+      operationId: conversationsMessagesList
       parameters:
       - in: path
         name: conversationId
@@ -284,7 +284,7 @@ paths:
           $ref: '#/components/responses/ApiError'
   /conversations/unread-count:
     get:
-      operationId: conversations_unread_count_retrieve
+      operationId: conversationsUnreadCountRetrieve
       description: Count the caller's unread messages in all conversations.
       tags:
       - conversations
@@ -301,7 +301,7 @@ paths:
           $ref: '#/components/responses/ApiError'
   /favourites:
     get:
-      operationId: favourites_list
+      operationId: favouritesList
       parameters:
       - name: cursor
         in: query
@@ -321,9 +321,9 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
-  /favourites/{listing_id}:
+  /favourites/{listingId}:
     put:
-      operationId: favourites_update
+      operationId: favouritesUpdate
       parameters:
       - in: path
         name: listingId
@@ -341,7 +341,7 @@ paths:
         4XX:
           $ref: '#/components/responses/ApiError'
     delete:
-      operationId: favourites_destroy
+      operationId: favouritesDestroy
       parameters:
       - in: path
         name: listingId
@@ -360,7 +360,7 @@ paths:
           $ref: '#/components/responses/ApiError'
   /geo/resolve:
     get:
-      operationId: geo_resolve_retrieve
+      operationId: geoResolveRetrieve
       description: The city and district of a pin, or 422 area_not_covered.
       parameters:
       - in: query
@@ -395,7 +395,7 @@ paths:
           $ref: '#/components/responses/ApiError'
   /health:
     get:
-      operationId: health_retrieve
+      operationId: healthRetrieve
       tags:
       - health
       security:
@@ -407,7 +407,7 @@ paths:
           $ref: '#/components/responses/ApiError'
   /inspections:
     get:
-      operationId: inspections_list
+      operationId: inspectionsList
       parameters:
       - name: cursor
         in: query
@@ -451,7 +451,7 @@ paths:
         4XX:
           $ref: '#/components/responses/ApiError'
     post:
-      operationId: inspections_create
+      operationId: inspectionsCreate
       tags:
       - inspections
       requestBody:
@@ -471,9 +471,9 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
-  /inspections/{inspection_id}:
+  /inspections/{inspectionId}:
     get:
-      operationId: inspections_retrieve
+      operationId: inspectionsRetrieve
       parameters:
       - in: path
         name: inspectionId
@@ -495,7 +495,7 @@ paths:
         4XX:
           $ref: '#/components/responses/ApiError'
     patch:
-      operationId: inspections_partial_update
+      operationId: inspectionsPartialUpdate
       parameters:
       - in: path
         name: inspectionId
@@ -521,9 +521,9 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
-  /inspections/{inspection_id}/cancel:
+  /inspections/{inspectionId}/cancel:
     post:
-      operationId: inspections_cancel_create
+      operationId: inspectionsCancelCreate
       parameters:
       - in: path
         name: inspectionId
@@ -549,9 +549,9 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
-  /inspections/{inspection_id}/report:
+  /inspections/{inspectionId}/report:
     put:
-      operationId: inspections_report_update
+      operationId: inspectionsReportUpdate
       parameters:
       - in: path
         name: inspectionId
@@ -578,9 +578,9 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
-  /inspections/{inspection_id}/report.pdf:
+  /inspections/{inspectionId}/report.pdf:
     get:
-      operationId: inspections_report_retrieve
+      operationId: inspectionsReportRetrieve
       description: The target of `reportUrl`. Its token authorizes it, since a browser
         sends no bearer.
       parameters:
@@ -611,7 +611,7 @@ paths:
           $ref: '#/components/responses/ApiError'
   /inspections/counts:
     get:
-      operationId: inspections_counts_retrieve
+      operationId: inspectionsCountsRetrieve
       tags:
       - inspections
       security:
@@ -627,7 +627,7 @@ paths:
           $ref: '#/components/responses/ApiError'
   /listings:
     get:
-      operationId: listings_list
+      operationId: listingsList
       parameters:
       - in: query
         name: areaMax
@@ -719,7 +719,7 @@ paths:
         4XX:
           $ref: '#/components/responses/ApiError'
     post:
-      operationId: listings_create
+      operationId: listingsCreate
       tags:
       - listings
       requestBody:
@@ -739,9 +739,9 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
-  /listings/{listing_id}:
+  /listings/{listingId}:
     get:
-      operationId: listings_retrieve
+      operationId: listingsRetrieve
       parameters:
       - in: path
         name: listingId
@@ -764,7 +764,7 @@ paths:
         4XX:
           $ref: '#/components/responses/ApiError'
     patch:
-      operationId: listings_partial_update
+      operationId: listingsPartialUpdate
       parameters:
       - in: path
         name: listingId
@@ -791,7 +791,7 @@ paths:
         4XX:
           $ref: '#/components/responses/ApiError'
     delete:
-      operationId: listings_destroy
+      operationId: listingsDestroy
       parameters:
       - in: path
         name: listingId
@@ -808,9 +808,9 @@ paths:
           description: No response body
         4XX:
           $ref: '#/components/responses/ApiError'
-  /listings/{listing_id}/phone:
+  /listings/{listingId}/phone:
     get:
-      operationId: listings_phone_retrieve
+      operationId: listingsPhoneRetrieve
       parameters:
       - in: path
         name: listingId
@@ -832,9 +832,9 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
-  /listings/{listing_id}/stats:
+  /listings/{listingId}/stats:
     get:
-      operationId: listings_stats_retrieve
+      operationId: listingsStatsRetrieve
       parameters:
       - in: path
         name: listingId
@@ -855,9 +855,9 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
-  /listings/{listing_id}/view:
+  /listings/{listingId}/view:
     post:
-      operationId: listings_view_create
+      operationId: listingsViewCreate
       parameters:
       - in: path
         name: listingId
@@ -877,7 +877,7 @@ paths:
           $ref: '#/components/responses/ApiError'
   /listings/count:
     get:
-      operationId: listings_count_retrieve
+      operationId: listingsCountRetrieve
       parameters:
       - in: query
         name: areaMax
@@ -957,7 +957,7 @@ paths:
           $ref: '#/components/responses/ApiError'
   /listings/map:
     get:
-      operationId: listings_map_retrieve
+      operationId: listingsMapRetrieve
       parameters:
       - in: query
         name: areaMax
@@ -1046,7 +1046,7 @@ paths:
           $ref: '#/components/responses/ApiError'
   /listings/nearby:
     get:
-      operationId: listings_nearby_list
+      operationId: listingsNearbyList
       parameters:
       - in: query
         name: areaMax
@@ -1147,7 +1147,7 @@ paths:
           $ref: '#/components/responses/ApiError'
   /me:
     get:
-      operationId: me_retrieve
+      operationId: meRetrieve
       tags:
       - me
       security:
@@ -1162,7 +1162,7 @@ paths:
         4XX:
           $ref: '#/components/responses/ApiError'
     patch:
-      operationId: me_partial_update
+      operationId: mePartialUpdate
       tags:
       - me
       requestBody:
@@ -1182,7 +1182,7 @@ paths:
         4XX:
           $ref: '#/components/responses/ApiError'
     delete:
-      operationId: me_destroy
+      operationId: meDestroy
       tags:
       - me
       security:
@@ -1194,7 +1194,7 @@ paths:
           $ref: '#/components/responses/ApiError'
   /me/device-token:
     put:
-      operationId: me_device_token_update
+      operationId: meDeviceTokenUpdate
       tags:
       - me
       requestBody:
@@ -1211,7 +1211,7 @@ paths:
         4XX:
           $ref: '#/components/responses/ApiError'
     delete:
-      operationId: me_device_token_destroy
+      operationId: meDeviceTokenDestroy
       tags:
       - me
       security:
@@ -1223,7 +1223,7 @@ paths:
           $ref: '#/components/responses/ApiError'
   /me/listings:
     get:
-      operationId: me_listings_list
+      operationId: meListingsList
       parameters:
       - name: cursor
         in: query
@@ -1255,7 +1255,7 @@ paths:
           $ref: '#/components/responses/ApiError'
   /me/listings/totals:
     get:
-      operationId: me_listings_totals_retrieve
+      operationId: meListingsTotalsRetrieve
       tags:
       - me
       security:
@@ -1271,7 +1271,7 @@ paths:
           $ref: '#/components/responses/ApiError'
   /me/phone:
     put:
-      operationId: me_phone_update
+      operationId: mePhoneUpdate
       tags:
       - me
       requestBody:
@@ -1293,7 +1293,7 @@ paths:
           $ref: '#/components/responses/ApiError'
   /media:
     post:
-      operationId: media_create
+      operationId: mediaCreate
       tags:
       - media
       requestBody:
@@ -1313,9 +1313,9 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
-  /media/{media_id}:
+  /media/{mediaId}:
     get:
-      operationId: media_retrieve
+      operationId: mediaRetrieve
       description: Return the upload offset and processing state of the caller's media.
       parameters:
       - in: path
@@ -1337,9 +1337,9 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
-  /media/{media_id}/chunks:
+  /media/{mediaId}/chunks:
     post:
-      operationId: media_chunks_create
+      operationId: mediaChunksCreate
       parameters:
       - in: path
         name: mediaId
@@ -1373,9 +1373,9 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
-  /media/{media_id}/restart:
+  /media/{mediaId}/restart:
     post:
-      operationId: media_restart_create
+      operationId: mediaRestartCreate
       description: Reopen failed media at offset 0. Media in another state is returned
         unchanged.
       parameters:
@@ -1398,9 +1398,9 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/ApiError'
-  /users/{user_id}:
+  /users/{userId}:
     get:
-      operationId: users_retrieve
+      operationId: usersRetrieve
       parameters:
       - in: path
         name: userId

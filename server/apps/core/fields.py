@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Any
 
 from rest_framework import serializers
@@ -12,3 +13,13 @@ class PhoneField(serializers.CharField):
 
     def to_internal_value(self, data: Any) -> str:
         return normalize_phone(super().to_internal_value(data)) or self.fail("invalid_phone")
+
+
+class InstantField(serializers.DateTimeField):
+    """DRF's own field raises OverflowError for a value in year 1 that has no UTC offset."""
+
+    def to_internal_value(self, value: Any) -> datetime:
+        try:
+            return super().to_internal_value(value)
+        except OverflowError:
+            self.fail("overflow")

@@ -20,6 +20,8 @@ JSON_CAMEL_CASE = {"JSON_UNDERSCOREIZE": {"no_underscore_before_number": True}}
 SPECTACULAR_SETTINGS: dict[str, Any] = {
     "TITLE": "Laqta API",
     "VERSION": "1.0.0",
+    # Renames the parameters in path templates, as the camel-case hook does in their definitions.
+    "CAMELIZE_NAMES": True,
     "COMPONENT_SPLIT_REQUEST": True,
     "DEFAULT_GENERATOR_CLASS": "apps.chat.schema.SocketSchemaGenerator",
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,

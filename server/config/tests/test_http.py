@@ -64,3 +64,21 @@ async def test_endless_body_is_refused_with_api_error(http_client):
     response = await http_client.post("/listings", content=generate_body())
 
     assert response.json()["code"] == "payload_too_large"
+
+
+async def test_declared_oversized_body_is_refused_unread(http_client):
+    read_chunks = []
+
+    async def generate_body():
+        read_chunks.append(b"{")
+        yield b"{"
+
+    headers = {"Content-Length": "200000000"}
+    response = await http_client.post("/listings", content=generate_body(), headers=headers)
+
+    assert (response.status_code, read_chunks) == (413, [])
+
+
+@pytest.mark.parametrize("path", ["/files/%00", f"/files/{'x' * 5000}"], ids=["nul", "long"])
+async def test_impossible_file_name_is_not_found(http_client, path):
+    assert (await http_client.get(path)).status_code == 404

@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from apps.core.fields import PhoneField
+from apps.core.fields import InstantField, PhoneField
 from apps.inspections.models import (
     MAX_CANCELLATION_REASON_LENGTH,
     MAX_ENGINEER_NAME_LENGTH,
@@ -26,7 +26,7 @@ class InspectionCreateSerializer(serializers.Serializer[None]):
 
 class InspectionUpdateSerializer(serializers.Serializer[None]):
     status = serializers.ChoiceField(InspectionStatus.choices, required=False)
-    confirmed_at = serializers.DateTimeField(required=False)
+    confirmed_at = InstantField(required=False)
     engineer_name = serializers.CharField(max_length=MAX_ENGINEER_NAME_LENGTH, required=False)
 
     def validate_status(self, status: str) -> str:

@@ -3,6 +3,7 @@ from typing import Any
 from django.core.validators import RegexValidator
 from rest_framework import serializers
 
+from apps.core.fields import InstantField
 from apps.core.normalization import normalize_digits
 from apps.geo.models import MAX_CITY_ID_LENGTH, MAX_DISTRICT_ID_LENGTH
 from apps.listings import limits
@@ -72,7 +73,7 @@ class ListingCreateSerializer(ListingFieldsSerializer):
 
 class ListingUpdateSerializer(ListingFieldsSerializer):
     status = serializers.ChoiceField(OWNER_SETTABLE_STATUSES)
-    expected_updated_at = serializers.DateTimeField()
+    expected_updated_at = InstantField()
 
     class Meta(ListingFieldsSerializer.Meta):
         fields = [*ListingFieldsSerializer.Meta.fields, "status", "expected_updated_at"]

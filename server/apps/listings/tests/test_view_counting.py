@@ -107,3 +107,10 @@ def test_only_expired_view_records_are_deleted(listing, user):
     delete_expired_view_records()
 
     assert ListingViewRecord.objects.get().viewer_id == user.id
+
+
+def test_views_are_throttled(guest_client, set_rate_limit):
+    set_rate_limit("listing_view", "1/hour")
+    path = f"/listings/{ListingFactory().id}/view"
+
+    assert [guest_client.post(path).status_code for _ in range(2)] == [204, 429]
