@@ -1,19 +1,15 @@
 """Two API processes and two workers that share only PostgreSQL, Redis and an S3 server."""
 
-import socket
-import subprocess
 import sys
-import time
 from contextlib import ExitStack, contextmanager
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from typing import Any
 
 import boto3
 
-HOST = "127.0.0.1"
+from dev.deployment.processes import HOST, Process, build_redis_process, find_free_ports
+
 CDN_DOMAIN = "cdn.laqta.example"
-QUEUE_NAMES = ["default", "video"]
-TIMEOUT_SECONDS = 120
 
 
 @dataclass(frozen=True)
@@ -37,20 +33,18 @@ def run_cluster(release):
         "AWS_SECRET_ACCESS_KEY": "test",
         "AWS_EC2_METADATA_DISABLED": "true",
     }
-    celery_worker = [sys.executable, "-m", "celery", "--app=config", "worker", "--pool=threads"]
-    uvicorn = [sys.executable, "-m", "uvicorn", "config.asgi:application", f"--host={HOST}"]
-    commands = [
-        ["redis-server", "--bind", HOST, "--port", str(redis_port), "--save", ""],
-        [sys.executable, "-m", "moto.server", f"--host={HOST}", f"--port={s3_port}"],
-        *([*uvicorn, f"--port={port}"] for port in api_ports),
-        *([*celery_worker, f"--queues={name}", f"--hostname={name}"] for name in QUEUE_NAMES),
-    ]
+    release = replace(release, environment=environment)
+    s3_command = [sys.executable, "-m", "moto.server", f"--host={HOST}", f"--port={s3_port}"]
+    api_processes = [release.build_api_process(port) for port in api_ports]
     with ExitStack() as stack:
-        for command in commands:
-            process = subprocess.Popen(command, cwd=release.directory, env=environment)
+        for process in [
+            build_redis_process(redis_port),
+            release.build_worker_process("default"),
+            release.build_worker_process("video"),
+            Process(s3_command, port=s3_port, env=environment),
+            *api_processes,
+        ]:
             stack.enter_context(process)
-            stack.callback(process.kill)
-        wait_until(lambda: all(map(is_listening, [redis_port, s3_port, *api_ports])))
 
         s3 = boto3.resource(
             "s3",
@@ -60,25 +54,7 @@ def run_cluster(release):
             aws_secret_access_key=environment["AWS_SECRET_ACCESS_KEY"],
         )
         yield Cluster(
-            api_addresses=[f"{HOST}:{port}" for port in api_ports],
+            api_addresses=[process.address for process in api_processes],
             public_bucket=s3.create_bucket(Bucket=environment["S3_PUBLIC_BUCKET"]),
             private_bucket=s3.create_bucket(Bucket=environment["S3_PRIVATE_BUCKET"]),
         )
-
-
-def find_free_ports(port_count):
-    with ExitStack() as stack:
-        servers = [stack.enter_context(socket.create_server((HOST, 0))) for _ in range(port_count)]
-        return [server.getsockname()[1] for server in servers]
-
-
-def is_listening(port):
-    with socket.socket() as client:
-        return client.connect_ex((HOST, port)) == 0
-
-
-def wait_until(predicate):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not predicate():
-        assert time.monotonic() < deadline, f"predicate stayed false for {TIMEOUT_SECONDS} s"
-        time.sleep(0.1)

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.deployment.release import build_release
+from dev.deployment.release import build_release
 
 
 @pytest.fixture(scope="session")

@@ -1,16 +1,19 @@
-import json
-from contextlib import contextmanager
 from itertools import cycle
-from uuid import uuid4
 
-import httpx
 import pytest
 from django.conf import settings
-from websockets.sync.client import connect
 
 from apps.accounts.tokens import issue_token
 from apps.chat.tests.factories import ConversationFactory
-from tests.deployment.cluster import CDN_DOMAIN, TIMEOUT_SECONDS, run_cluster, wait_until
+from dev.deployment.clients import (
+    create_http_client,
+    open_socket,
+    post_chunk,
+    receive_data,
+    send_frame,
+)
+from dev.deployment.processes import wait_until
+from tests.deployment.cluster import CDN_DOMAIN, run_cluster
 
 # The other processes see only committed rows.
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -26,31 +29,25 @@ def cluster(release):
 
 
 @pytest.fixture
-def call_next_api(cluster, user):
-    """Return a function that sends each request to the other API process, as a proxy would."""
-    addresses = cycle(cluster.api_addresses)
-    headers = {"Authorization": f"Bearer {issue_token(user)}", "X-Forwarded-Proto": "https"}
-    with httpx.Client(headers=headers, timeout=TIMEOUT_SECONDS, trust_env=False) as client:
-
-        def call_next_api(method, path, **options):
-            response = client.request(method, f"http://{next(addresses)}{path}", **options)
-            return response.json() if response.raise_for_status().content else None
-
-        yield call_next_api
+def clients(cluster, user):
+    """An endless iterator that alternates between the API processes, as a proxy would."""
+    first_address, second_address = cluster.api_addresses
+    with (
+        create_http_client(first_address, issue_token(user)) as first_client,
+        create_http_client(second_address, issue_token(user)) as second_client,
+    ):
+        yield cycle([first_client, second_client])
 
 
-def upload_video(call_next_api):
+def upload_video(clients):
     content = VIDEO_PATH.read_bytes()
-    media = call_next_api("POST", "/media", json={"kind": "video", "sizeBytes": len(content)})
+    response = next(clients).post("/media", json={"kind": "video", "sizeBytes": len(content)})
+    media_id = response.json()["id"]
     for offset in range(0, len(content), CHUNK_SIZE_BYTES):
-        call_next_api(
-            "POST",
-            f"/media/{media['id']}/chunks?offset={offset}",
-            content=content[offset : offset + CHUNK_SIZE_BYTES],
-            headers={"Content-Type": "application/octet-stream"},
-        )
-    wait_until(lambda: call_next_api("GET", f"/media/{media['id']}")["state"] != "uploading")
-    return call_next_api("GET", f"/media/{media['id']}")
+        chunk = content[offset : offset + CHUNK_SIZE_BYTES]
+        post_chunk(next(clients), media_id, offset, chunk).raise_for_status()
+    wait_until(lambda: next(clients).get(f"/media/{media_id}").json()["state"] != "uploading")
+    return next(clients).get(f"/media/{media_id}").json()
 
 
 def list_keys(bucket):
@@ -61,28 +58,13 @@ def get_object_key(cdn_url):
     return cdn_url.removeprefix(f"https://{CDN_DOMAIN}/")
 
 
-@contextmanager
-def open_socket(address, user):
-    with connect(f"ws://{address}/ws", proxy=None, open_timeout=TIMEOUT_SECONDS) as socket:
-        socket.send(json.dumps({"type": "auth", "data": {"token": issue_token(user)}}))
-        receive_frame(socket, "auth:ok")
-        yield socket
-
-
 def send_message(socket, conversation, text):
-    data = {"id": str(uuid4()), "conversationId": str(conversation.id), "text": text}
-    socket.send(json.dumps({"type": "message:send", "data": data}))
-    receive_frame(socket, "message:new")
+    send_frame(socket, "message:send", {"conversationId": conversation.id, "text": text})
+    receive_data(socket, "message:new")
 
 
-def receive_frame(socket, frame_type):
-    while (frame := json.loads(socket.recv(TIMEOUT_SECONDS)))["type"] != frame_type:
-        assert frame["type"] != "error", frame
-    return frame["data"]
-
-
-def test_upload_across_api_processes_is_served_from_the_bucket(cluster, call_next_api):
-    media = upload_video(call_next_api)
+def test_upload_across_api_processes_is_served_from_the_bucket(cluster, clients):
+    media = upload_video(clients)
 
     assert media["state"] == "ready"
     content_types = [
@@ -92,11 +74,11 @@ def test_upload_across_api_processes_is_served_from_the_bucket(cluster, call_nex
     assert content_types == ["video/mp4", "video/mp4", "image/jpeg"]
 
 
-def test_account_deletion_deletes_the_stored_objects(cluster, call_next_api):
-    video_key = get_object_key(upload_video(call_next_api)["url"])
+def test_account_deletion_deletes_the_stored_objects(cluster, clients):
+    video_key = get_object_key(upload_video(clients)["url"])
     assert video_key in list_keys(cluster.public_bucket)
 
-    call_next_api("DELETE", "/me")
+    next(clients).delete("/me").raise_for_status()
 
     wait_until(lambda: video_key not in list_keys(cluster.public_bucket))
     wait_until(lambda: list_keys(cluster.private_bucket) == [])
@@ -104,12 +86,13 @@ def test_account_deletion_deletes_the_stored_objects(cluster, call_next_api):
 
 def test_chat_crosses_api_processes(cluster):
     conversation = ConversationFactory()
+    first_address, second_address = cluster.api_addresses
     with (
-        open_socket(cluster.api_addresses[0], conversation.seeker) as seeker_socket,
-        open_socket(cluster.api_addresses[1], conversation.advertiser) as advertiser_socket,
+        open_socket(first_address, issue_token(conversation.seeker)) as seeker_socket,
+        open_socket(second_address, issue_token(conversation.advertiser)) as advertiser_socket,
     ):
         send_message(seeker_socket, conversation, "هل العقار متاح؟")
-        assert receive_frame(advertiser_socket, "message:new")["text"] == "هل العقار متاح؟"
+        assert receive_data(advertiser_socket, "message:new")["text"] == "هل العقار متاح؟"
 
         send_message(advertiser_socket, conversation, "نعم")
-        assert receive_frame(seeker_socket, "message:new")["text"] == "نعم"
+        assert receive_data(seeker_socket, "message:new")["text"] == "نعم"
