@@ -28,10 +28,11 @@ MAX_LISTING_COUNT = 1_000
 class BaseSearchView(GenericAPIView[Listing]):
     permission_classes = [IsAuthenticatedOrReadOnly]
     filterset_class = ListingFilterSet
-    # Lets the schema generator find the model without calling get_queryset, which runs queries.
-    queryset = Listing.objects.none()
 
     def get_queryset(self) -> ListingQuerySet:
+        # discoverable_by runs queries, and the schema generator may have no database.
+        if getattr(self, "swagger_fake_view", False):
+            return Listing.objects.none()
         return Listing.objects.discoverable_by(get_optional_user(self.request))
 
     def build_filterset(self) -> Any:
