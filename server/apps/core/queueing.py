@@ -4,7 +4,7 @@ from celery import Task
 from django.db import transaction
 
 
-def enqueue_on_commit(task: "Task[..., Any]", *args: object, queue: str | None = None) -> None:
+def enqueue_on_commit(task: "Task[..., Any]", *args: object, queue: str = "default") -> None:
     """Enqueue `task` once the current transaction commits.
 
     A broker failure is logged and does not fail the committed request. The caller therefore needs

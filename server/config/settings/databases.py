@@ -27,7 +27,7 @@ REDIS_URL: str = env.str("REDIS_URL")
 REDIS_KEY_PREFIX = "laqta"
 CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
     "default": {
-        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        "BACKEND": "apps.core.channel_layer.ShieldedRedisChannelLayer",
         # socket_timeout must exceed the layer's 5 s blocking read, or idle sockets disconnect.
         "CONFIG": {
             "hosts": [{"address": REDIS_URL, "socket_timeout": 15, "max_connections": 2000}],
