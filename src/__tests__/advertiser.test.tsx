@@ -1,5 +1,8 @@
+import { dehydrate } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
+import { queryClient } from '@/lib/queryClient';
+import { persistOptions } from '@/lib/queryPersistence';
 import { buildPage, buildUser } from '@/testing/builders';
 import { buildErrorResponse, mockRoute } from '@/testing/fakeApi';
 import { mockAdvertiser } from '@/testing/moderationRoutes';
@@ -23,6 +26,16 @@ it("lists that advertiser's listings", async () => {
   expect(listingsHandler).toHaveBeenCalledWith(
     expect.objectContaining({ params: { ownerId: advertiser.id } }),
   );
+});
+
+it('leaves the offline storage to the feed', async () => {
+  const { advertiser } = mockAdvertiser();
+  await renderApp(`/advertisers/${advertiser.id}`);
+  await screen.findByText('Villa for sale in Al Narjis');
+
+  const storedState = dehydrate(queryClient, persistOptions.dehydrateOptions);
+
+  expect(JSON.stringify(storedState)).not.toContain(advertiser.id);
 });
 
 it('shows the empty state without active listings', async () => {

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAreaListings } from '@/hooks/map/useAreaListings';
+import { useListingFeed } from '@/hooks/listing/useListingFeed';
 import type { MapArea } from '@/hooks/map/useMapSelection';
+import { useFilterStore } from '@/store/useFilterStore';
 
 import { ListingGoneNotice } from './ListingGoneNotice';
 import { MapListingList } from './MapListingList';
@@ -17,7 +18,7 @@ interface AreaSheetProps {
 /** Lists the listings in view, or those that share one point. */
 export function AreaSheet({ area, collapsedHeight, onClose }: AreaSheetProps) {
   const { t } = useTranslation();
-  const query = useAreaListings(area.bbox);
+  const query = useListingFeed({ ...useFilterStore(), bbox: area.bbox.join(',') });
 
   return (
     <MapSheet collapsedHeight={collapsedHeight} onClose={onClose}>

@@ -8,6 +8,7 @@ export function useListingFeed(query: ListingQuery): PagedQueryResult<Listing> {
   return useInfiniteQuery({
     queryKey: ['listings', 'feed', query],
     ...createCursorOptions((cursor) => fetchListings({ ...query, cursor })),
-    meta: { isPersisted: true },
+    // Only the latest few are stored, so the lists of other screens would evict the Feed tab's.
+    meta: { isPersisted: !query.sort && !query.ownerId && !query.bbox },
   });
 }
