@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { MAP_LOAD_TIMEOUT_MS } from '@/hooks/map/useMapLoading';
@@ -50,6 +51,17 @@ describe('markers', () => {
     expect(await screen.findByText('No longer available')).toBeOnTheScreen();
   });
 
+  it('drops the pin of a listing that is gone', async () => {
+    await renderApp('/map');
+    const pin = await findButton('SAR 1,250,000');
+    mockMapListings({ clusters: [buildCluster()] });
+
+    fireEvent.press(pin);
+    fireEvent.press(await findButton('Back to the map'));
+
+    await waitFor(() => expect(screen.queryByText('1.25M')).toBeNull());
+  });
+
   it('deselects the pin when the filter changes', async () => {
     await renderApp('/map');
     fireEvent.press(await findButton('SAR 1,250,000'));
@@ -58,6 +70,16 @@ describe('markers', () => {
     fireEvent.press(screen.getByRole('radio', { name: 'Sale' }));
 
     expect(await findButton('SAR 1,250,000')).not.toBeSelected();
+  });
+
+  it('hides the markers of the previous filter while offline', async () => {
+    await renderApp('/map');
+    await screen.findByText('1.25M');
+    act(() => onlineManager.setOnline(false));
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Rent' }));
+
+    expect(screen.queryByText('1.25M')).toBeNull();
   });
 
   it('zooms in on a cluster', async () => {
@@ -102,6 +124,16 @@ describe('visible area', () => {
     expect([parseFloat(bbox), zoom]).toEqual([expect.closeTo(47.31), 18]);
   });
 
+  it('keeps its markers while the next area loads', async () => {
+    await renderApp('/map');
+    await screen.findByText('1.25M');
+    mockRoute('GET /listings/map', () => new Promise(jest.fn()));
+
+    await moveFakeMap({ lat: 24.8, lng: 46.7 });
+
+    expect(screen.getByText('1.25M')).toBeOnTheScreen();
+  });
+
   it('moves to the matches of a filter from another screen', async () => {
     mockMapListings({ pins: [buildListing({ lat: 24.15, lng: 47.31 })] });
     replaceFilter({ cityId: 'al-kharj' });
@@ -109,6 +141,34 @@ describe('visible area', () => {
     await renderApp('/map');
 
     await waitFor(() => expect(getFakeMapProps().camera.center.lng).toBeCloseTo(47.31));
+  });
+
+  it('ignores the matches of a filter that was cleared while they loaded', async () => {
+    const response = { clusters: [], pins: [buildListing({ lat: 24.15, lng: 47.31 })] };
+    mockRoute(
+      'GET /listings/map',
+      () => new Promise((resolve) => setTimeout(resolve, 5_000, response)),
+    );
+    replaceFilter({ type: ['shop'] });
+    await renderApp('/map');
+    await act(() => jest.advanceTimersByTimeAsync(1_000));
+    const { camera } = getFakeMapProps();
+
+    fireEvent.press(await findButton('Remove filter: Shop'));
+    await act(() => jest.advanceTimersByTimeAsync(5_000));
+
+    expect(getFakeMapProps().camera).toBe(camera);
+  });
+
+  it('requests no matches while offline', async () => {
+    const handler = mockMapListings({});
+    replaceFilter({ type: ['shop'] });
+    onlineManager.setOnline(false);
+
+    await renderApp('/map');
+    await act(() => jest.advanceTimersByTimeAsync(1_000));
+
+    expect(handler).not.toHaveBeenCalled();
   });
 
   it('stays when the filter changes on the map', async () => {

@@ -1,4 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/lib/errorMessages';
@@ -12,7 +13,7 @@ export function MapSheetError({ query }: { query: { error: unknown; refetch: () 
 
   return (
     <MapSheetNotice
-      icon={CloudOff}
+      icon={query.error ? CloudOff : WifiOff}
       title={t(query.error ? 'common.loadFailed' : 'common.offline')}
       hint={query.error ? getErrorMessage(query.error) : t('common.offlineHint')}
       action={{ label: t('common.retry'), onPress: () => requireOnline(() => query.refetch()) }}

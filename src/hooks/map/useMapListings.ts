@@ -1,4 +1,4 @@
-import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import { mergeCollidingMarkers } from '@/lib/map/markerCollision';
@@ -7,7 +7,7 @@ import { useFilterStore } from '@/store/useFilterStore';
 import type { MapListings } from '@/types/api';
 import type { MapRegion } from '@/types/geo';
 
-/** The clusters and pins of the filter in `region`. The previous ones stay while these load. */
+/** The clusters and pins of the filter in `region`. Those of its previous region stay meanwhile. */
 export function useMapListings(region: MapRegion | null): UseQueryResult<MapListings> {
   const filter = useFilterStore();
 
@@ -17,7 +17,8 @@ export function useMapListings(region: MapRegion | null): UseQueryResult<MapList
       ? async ({ signal }) =>
           mergeCollidingMarkers(await fetchMapListings(filter, region, signal), region.zoom)
       : skipToken,
-    placeholderData: keepPreviousData,
+    placeholderData: (previousListings, previousQuery) =>
+      previousQuery?.queryKey.includes(filter) ? previousListings : undefined,
     enabled: useIsFocused(),
     // Panning never returns to exactly the same region.
     gcTime: 0,

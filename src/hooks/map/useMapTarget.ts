@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { onlineManager, useMutation } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 
@@ -36,7 +36,12 @@ export function useMapTarget(): MapTargetState {
   const lastSeenFilter = useRef<ListingFilter>(null);
   const { mutate: fetchExtent } = useMutation({
     mutationFn: fetchMatchesExtent,
-    onSuccess: (bbox) => bbox && setTarget({ bbox }),
+    onMutate: () => target,
+    onSuccess: (bbox, filter, targetAtRequest) => {
+      // A late response must not undo a newer filter, or a move to a marker or to Nearby.
+      if (!bbox || filter !== useFilterStore.getState()) return;
+      setTarget((current) => (current === targetAtRequest ? { bbox } : current));
+    },
   });
 
   useFocusEffect(
@@ -46,7 +51,8 @@ export function useMapTarget(): MapTargetState {
         const filter = useFilterStore.getState();
         // A purpose alone matches everywhere, so there is nowhere to move to.
         const isSelective = countActiveFilters({ ...filter, purpose: undefined }) > 0;
-        if (isSelective && filter !== lastSeenFilter.current) fetchExtent(filter);
+        const isNew = filter !== lastSeenFilter.current;
+        if (isSelective && isNew && onlineManager.isOnline()) fetchExtent(filter);
       });
       return () => {
         cancelAnimationFrame(frameId);

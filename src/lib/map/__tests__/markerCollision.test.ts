@@ -22,6 +22,15 @@ it('keeps the same pins apart at a higher zoom', () => {
   expect(mergeCollidingMarkers(listings, 15)).toEqual(listings);
 });
 
+it.each([
+  ['yearly', 2],
+  ['monthly', 0],
+])('allows for the label width of a %s rent', (rentPeriod, expectedPinCount) => {
+  const pins = ADJACENT_PINS.map((pin) => ({ ...pin, rentPeriod }));
+
+  expect(mergeCollidingMarkers({ clusters: [], pins }, 15).pins).toHaveLength(expectedPinCount);
+});
+
 it('preserves the total listing count', () => {
   const offsets = fc.array(fc.tuple(fc.nat(100), fc.nat(100)), { maxLength: 60, size: 'max' });
   const property = fc.property(offsets, fc.integer({ min: 8, max: 14 }), (pinOffsets, zoom) => {
