@@ -33,7 +33,7 @@ test('sorted results keep their order in the feed view', async ({ openApp }) => 
   await page.getByRole('button', { name: 'Sort by: Newest' }).click();
   await page.getByRole('radio', { name: 'Lowest price' }).click();
   await expect(page.getByRole('link')).toHaveText([/60,000/, /1,500,000/, /2,000,000/]);
-  await page.getByRole('radio', { name: 'Feed' }).click();
+  await page.getByRole('button', { name: 'Videos' }).click();
 
   await expect(page.getByText('SAR 60,000')).toBeInViewport();
   await expect(page.getByText('SAR 1,500,000')).not.toBeInViewport();

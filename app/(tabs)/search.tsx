@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BedroomsField } from '@/components/search/BedroomsField';
 import { ClearFormButton } from '@/components/search/ClearFormButton';
 import { LocationFields } from '@/components/search/LocationFields';
+import { PricePresets } from '@/components/search/PricePresets';
 import { PurposeControl } from '@/components/search/PurposeControl';
 import { RangeFields } from '@/components/search/RangeFields';
 import { ShowResultsButton } from '@/components/search/ShowResultsButton';
@@ -58,7 +59,9 @@ export default function SearchScreen() {
             title={t(purpose === 'rent' ? 'search.yearlyRent' : 'listing.fields.price')}
             unit={t('listing.units.sar')}
             hint={purpose === 'sale' ? undefined : t('search.yearlyRentHint')}
-          />
+          >
+            {purpose && <PricePresets purpose={purpose} />}
+          </RangeFields>
           <BedroomsField />
           <RangeFields range="area" title={t('listing.fields.area')} unit={t('listing.units.m2')} />
         </ScrollBody>

@@ -57,6 +57,16 @@ it.each([
   expect(await findButton(expectedAction)).toBeOnTheScreen();
 });
 
+it('switches to the feed and back to the list', async () => {
+  await renderApp('/results');
+
+  fireEvent.press(await findButton('Videos'));
+  await findButton('Details');
+  fireEvent.press(await findButton('List'));
+
+  expect(await screen.findByRole('link', { name: /^Villa for sale/ })).toBeOnTheScreen();
+});
+
 it('offers Retry when the request fails', async () => {
   mockRoute('GET /listings', buildErrorResponse(500, 'server_error'));
 
@@ -66,7 +76,7 @@ it('offers Retry when the request fails', async () => {
 });
 
 it.each([
-  ['Show on map', '/map'],
+  ['Map', '/map'],
   ['Filters', '/search'],
 ])('opens a tab from %s', async (name, expectedPath) => {
   await renderApp('/results');

@@ -44,6 +44,15 @@ it('applies every field to the filter', async () => {
   });
 });
 
+it('fills in the maximum price from a preset of the purpose', async () => {
+  await renderApp('/search');
+
+  await pressByRole('radio', 'Rent');
+  await pressByRole('checkbox', 'Up to 50K');
+
+  expect(await submitSearch()).toEqual({ purpose: 'rent', priceMax: 50_000 });
+});
+
 it('swaps a reversed range on apply', async () => {
   await renderApp('/search');
 
@@ -109,6 +118,14 @@ it('narrows the districts to a typed name', async () => {
 
   expect(await screen.findByText('Qurtubah')).toBeOnTheScreen();
   expect(screen.queryByText('Al Narjis')).toBeNull();
+});
+
+it('names the selected districts', async () => {
+  replaceFilter({ cityId: 'riyadh', districtId: ['riyadh-qurtubah', 'riyadh-al-narjis'] });
+
+  await renderApp('/search');
+
+  expect(await screen.findByText('Al Narjis, Qurtubah')).toBeOnTheScreen();
 });
 
 it('clears the districts when the city changes', async () => {

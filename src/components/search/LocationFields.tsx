@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useCities, useDistricts } from '@/hooks/useCities';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -12,6 +11,10 @@ import type { SearchFormValues } from '@/lib/search/searchForm';
 
 import { CitySheet } from './CitySheet';
 import { DistrictSheet } from './DistrictSheet';
+import { LocationRow } from './LocationRow';
+
+/** More districts than this show as their count. */
+const MAX_NAMED_DISTRICTS = 3;
 
 export function LocationFields() {
   const { t } = useTranslation();
@@ -20,7 +23,7 @@ export function LocationFields() {
   const [cityId, districtIds] = useWatch({ control, name: ['cityId', 'districtId'] });
   const [openSheet, setOpenSheet] = useState<'city' | 'cityThenDistrict' | 'district' | null>(null);
   const city = useCities().data?.find(({ id }) => id === cityId);
-  const firstDistrict = useDistricts(cityId).data?.find(({ id }) => id === districtIds[0]);
+  const districts = useDistricts(cityId).data?.filter(({ id }) => districtIds.includes(id));
 
   function selectCity(selectedCityId: string | null): void {
     if (selectedCityId !== cityId) setValue('districtId', []);
@@ -30,23 +33,27 @@ export function LocationFields() {
 
   function getDistrictsLabel(): string {
     if (districtIds.length === 0) return t('search.allDistricts');
-    if (districtIds.length === 1 && firstDistrict) return getLocalizedName(firstDistrict);
+    if (districts && districtIds.length <= MAX_NAMED_DISTRICTS) {
+      return districts.map(getLocalizedName).join(t('search.nameSeparator'));
+    }
     return t('search.districtCount', { count: districtIds.length });
   }
 
   return (
     <>
       <RowGroup>
-        <ListRow
+        <LocationRow
           icon={MapPin}
           label={t('listing.fields.city')}
           value={cityId ? city && getLocalizedName(city) : t('search.allCities')}
+          isSet={cityId !== null}
           onPress={() => setOpenSheet('city')}
         />
-        <ListRow
+        <LocationRow
           icon={Signpost}
           label={t('listing.fields.district')}
           value={getDistrictsLabel()}
+          isSet={districtIds.length > 0}
           onPress={() => setOpenSheet(cityId ? 'district' : 'cityThenDistrict')}
         />
       </RowGroup>

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { Controller, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,14 +14,14 @@ const BOUNDS = [
   { bound: 'max', suffix: 'Max' },
 ] as const;
 
-interface RangeFieldsProps {
+interface RangeFieldsProps extends PropsWithChildren {
   range: 'price' | 'area';
   title: string;
   unit: string;
   hint?: string;
 }
 
-export function RangeFields({ range, title, unit, hint }: RangeFieldsProps) {
+export function RangeFields({ range, title, unit, hint, children }: RangeFieldsProps) {
   const { t } = useTranslation();
   const { control } = useFormContext<SearchFormValues>();
 
@@ -49,6 +50,7 @@ export function RangeFields({ range, title, unit, hint }: RangeFieldsProps) {
           />
         ))}
       </View>
+      {children}
       {hint ? (
         <Text variant="caption" color="muted">
           {hint}

@@ -1,28 +1,26 @@
-import type { ReactNode } from 'react';
+import List from 'lucide-react-native/icons/list';
 import { useTranslation } from 'react-i18next';
 
+import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useListingCount } from '@/hooks/search/useListingCount';
+import type { ListingSort } from '@/lib/search/listingFilter';
 import { useFilterStore } from '@/store/useFilterStore';
 
 import { FilterButton } from './FilterButton';
 import { FilterChips } from './FilterChips';
-
-const RESULT_VIEWS = ['list', 'feed'] as const;
-
-export type ResultView = (typeof RESULT_VIEWS)[number];
+import { SortChip } from './SortChip';
 
 interface ResultsHeaderProps {
-  view: ResultView;
-  onViewChange: (view: ResultView) => void;
-  sortControl: ReactNode;
+  sort: ListingSort;
+  onSortChange: (sort: ListingSort) => void;
+  isOverVideo: boolean;
+  onShowList: () => void;
 }
 
-export function ResultsHeader({ view, onViewChange, sortControl }: ResultsHeaderProps) {
+export function ResultsHeader({ sort, onSortChange, isOverVideo, onShowList }: ResultsHeaderProps) {
   const { t } = useTranslation();
   const matches = useListingCount(useFilterStore());
-  const isOverVideo = view === 'feed';
   const countLabel = matches?.isCapped
     ? t('search.cappedResultCount', { value: matches.listingCount })
     : matches && t('search.resultCount', { count: matches.listingCount });
@@ -34,18 +32,20 @@ export function ResultsHeader({ view, onViewChange, sortControl }: ResultsHeader
       subtitle={countLabel}
       actions={
         <>
-          <SegmentedControl
-            variant={isOverVideo ? 'overlay' : 'onCard'}
-            label={t('search.view')}
-            options={RESULT_VIEWS.map((value) => ({ value, label: t(`search.views.${value}`) }))}
-            className="w-[33%]"
-            value={view}
-            onChange={onViewChange}
-          />
+          {isOverVideo && (
+            <IconButton
+              icon={List}
+              variant="overlay"
+              label={t('search.views.list')}
+              onPress={onShowList}
+            />
+          )}
           <FilterButton variant={isOverVideo ? 'overlay' : 'tint'} />
         </>
       }
-      headerContent={<FilterChips leading={sortControl} className="pb-2" />}
+      headerContent={
+        <FilterChips leading={<SortChip value={sort} onChange={onSortChange} />} className="pb-2" />
+      }
     />
   );
 }

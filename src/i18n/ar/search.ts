@@ -21,6 +21,7 @@ export const search: ArabicTexts<typeof english> = {
   districtCount_few: '{{count, number}} أحياء',
   districtCount_many: '{{count, number}} حياً',
   districtCount_other: '{{count, number}} حي',
+  nameSeparator: '، ',
   noOptions: { title: 'لا يوجد اسم مطابق', hint: 'تأكد من الإملاء، أو اكتب جزءاً من الاسم.' },
   min: 'من',
   max: 'إلى',
@@ -31,6 +32,7 @@ export const search: ArabicTexts<typeof english> = {
     between: 'من {{min, number}} إلى {{max, number}} ر.س',
     from: 'من {{min, number}} ر.س',
     upTo: 'حتى {{max, number}} ر.س',
+    preset: 'حتى {{price}}',
   },
   area: {
     minLabel: 'أقل مساحة',
@@ -63,8 +65,7 @@ export const search: ArabicTexts<typeof english> = {
   sortBy: 'الترتيب',
   currentSort: 'الترتيب: {{sort}}',
   sort: { newest: 'الأحدث', price_asc: 'الأقل سعراً', price_desc: 'الأعلى سعراً' },
-  view: 'طريقة العرض',
-  views: { list: 'قائمة', feed: 'فيديو' },
+  views: { list: 'القائمة', feed: 'الفيديو', map: 'الخريطة' },
   noMatch: {
     title: 'لا توجد عقارات مطابقة',
     hint: 'أزل أحد خيارات التصفية أو وسّع نطاق السعر لترى المزيد.',

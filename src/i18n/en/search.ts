@@ -14,6 +14,7 @@ export const search = {
   allDistricts: 'All districts',
   districtCount_one: '1 district',
   districtCount_other: '{{count, number}} districts',
+  nameSeparator: ', ',
   noOptions: { title: 'No name matches', hint: 'Check the spelling, or type part of the name.' },
   min: 'Min',
   max: 'Max',
@@ -24,6 +25,7 @@ export const search = {
     between: 'SAR {{min, number}} – {{max, number}}',
     from: 'From SAR {{min, number}}',
     upTo: 'Up to SAR {{max, number}}',
+    preset: 'Up to {{price}}',
   },
   area: {
     minLabel: 'Minimum area',
@@ -50,8 +52,7 @@ export const search = {
   sortBy: 'Sort by',
   currentSort: 'Sort by: {{sort}}',
   sort: { newest: 'Newest', price_asc: 'Lowest price', price_desc: 'Highest price' },
-  view: 'View',
-  views: { list: 'List', feed: 'Feed' },
+  views: { list: 'List', feed: 'Videos', map: 'Map' },
   noMatch: {
     title: 'No properties match',
     hint: 'Remove a filter or widen the price range to see more.',

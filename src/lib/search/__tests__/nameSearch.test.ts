@@ -18,3 +18,17 @@ it.each([
 it.each(['', ' ', 'حي', 'حي '])('keeps every option for %j', (searchText) => {
   expect(filterByName(RIYADH_DISTRICTS, searchText)).toEqual(RIYADH_DISTRICTS);
 });
+
+it.each([
+  ['Hittin', ['Hiteen']],
+  ['al yasmeen', ['Al Yasmin']],
+  ['Ulaya', ['Al Olaya']],
+  ['Malga', ['Al Malqa']],
+  ['Qortoba', ['Qurtubah']],
+  ['oo', []],
+])('matches the transliteration %s to %j', (searchText, expectedNames) => {
+  const names = ['Hiteen', 'Al Yasmin', 'Al Olaya', 'Al Malqa', 'Qurtubah'];
+  const options = names.map((nameEn) => ({ id: nameEn, nameAr: '', nameEn }));
+
+  expect(filterByName(options, searchText).map(({ nameEn }) => nameEn)).toEqual(expectedNames);
+});
