@@ -1,52 +1,56 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { MediaStill } from '@/components/playback/MediaStill';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { clampZoom, NO_ZOOM, scaleZoom } from '@/lib/listing/photoZoom';
 import type { Media } from '@/types/api';
 
-const MAX_SCALE = 4;
+const DOUBLE_TAP_SCALE = 2.5;
+const MAX_DOUBLE_TAP_DISTANCE = 48;
+/** Smaller than the carousel's offset, so that a drag moves a zoomed photo instead of the slides. */
+const MIN_PAN_DISTANCE = 6;
 
-/** Follows a pinch, and returns to its size when the fingers lift. */
+/** A pinch or a double tap zooms the photo, and a drag then moves it. */
 export function ZoomablePhoto({ photo }: { photo: Media }) {
   const { size, onLayout } = useLayoutSize();
-  const center = { x: size.width / 2, y: size.height / 2 };
-  const scale = useSharedValue(1);
-  const origin = useSharedValue({ x: 0, y: 0 });
-  const translation = useSharedValue({ x: 0, y: 0 });
-  const animatedStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: translation.get().x },
-      { translateY: translation.get().y },
-      { scale: scale.get() },
-    ],
-  }));
+  const frame = { width: size.width, height: size.height };
+  const aspectRatio = (photo.width ?? 1) / (photo.height ?? 1);
+  const [isZoomed, setIsZoomed] = useState(false);
+  const zoom = useSharedValue(NO_ZOOM);
+  const animatedStyle = useAnimatedStyle(() => {
+    const { x, y, scale } = zoom.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
 
   const pinch = Gesture.Pinch()
-    .onStart(({ focalX, focalY }) => origin.set({ x: focalX - center.x, y: focalY - center.y }))
-    .onUpdate((event) => {
-      // When one finger lifts first, the focal point jumps to the other.
-      if (event.numberOfPointers < 2) return;
-      scale.set(clamp(event.scale, 1, MAX_SCALE));
-      // Keeps the point at which the pinch began between the fingers.
-      translation.set({
-        x: event.focalX - center.x - origin.get().x * scale.get(),
-        y: event.focalY - center.y - origin.get().y * scale.get(),
-      });
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      const scaled = scaleZoom(zoom.get(), scaleChange, { x: focalX, y: focalY }, frame);
+      zoom.set(clampZoom(scaled, aspectRatio, frame));
     })
-    .onFinalize(() => {
-      scale.set(withTiming(1));
-      translation.set(withTiming({ x: 0, y: 0 }));
+    .onEnd(() => scheduleOnRN(setIsZoomed, zoom.get().scale > 1));
+  const pan = Gesture.Pan()
+    .enabled(isZoomed)
+    .minDistance(MIN_PAN_DISTANCE)
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) => {
+      const { x, y, scale } = zoom.get();
+      zoom.set(clampZoom({ x: x + changeX, y: y + changeY, scale }, aspectRatio, frame));
+    });
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .maxDistance(MAX_DOUBLE_TAP_DISTANCE)
+    .onStart(({ x, y }) => {
+      const scaled = scaleZoom(NO_ZOOM, isZoomed ? 1 : DOUBLE_TAP_SCALE, { x, y }, frame);
+      zoom.set(withTiming(clampZoom(scaled, aspectRatio, frame)));
+      scheduleOnRN(setIsZoomed, !isZoomed);
     });
 
   return (
-    <GestureDetector gesture={pinch}>
+    <GestureDetector gesture={Gesture.Race(doubleTap, Gesture.Simultaneous(pinch, pan))}>
       <View collapsable={false} className="flex-1" onLayout={onLayout}>
         <Animated.View style={[{ flex: 1 }, animatedStyle]}>
           <MediaStill media={photo} contentFit="contain" />
