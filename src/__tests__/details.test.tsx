@@ -23,6 +23,10 @@ async function renderDetails(listing, options = {}) {
   await advanceTime();
 }
 
+function scrollDetails(y) {
+  fireEvent.scroll(screen.getByTestId('details-scroll'), { nativeEvent: { contentOffset: { y } } });
+}
+
 describe('content', () => {
   it('shows the title, description, price per m², licence and advertiser', async () => {
     const listing = buildListing({ adLicenseNumber: '7001' });
@@ -43,6 +47,15 @@ describe('content', () => {
     await renderDetails(buildListing({ type: 'land', bedrooms: null, bathrooms: null }));
 
     expect(screen.queryByText(/Bedrooms|Bathrooms/)).toBeNull();
+  });
+
+  it('mounts the mini map on the first scroll', async () => {
+    await renderDetails(buildListing());
+    expect(screen.queryByTestId('map')).toBeNull();
+
+    scrollDetails(10);
+
+    expect(screen.getByTestId('map')).toBeOnTheScreen();
   });
 
   it('expands a long description', async () => {
@@ -77,6 +90,19 @@ describe('actions', () => {
     await renderDetails(buildListing());
 
     expect(screen.getAllByRole('button', { name: SEEKER_ACTIONS })).toHaveLength(4);
+  });
+
+  it('requests the phone number once while a call is pending', async () => {
+    const listing = buildListing();
+    const fetchPhone = mockRoute(`GET /listings/${listing.id}/phone`, () => new Promise(jest.fn()));
+    await renderDetails(listing);
+
+    fireEvent.press(getButton('Call'));
+    await advanceTime();
+    fireEvent.press(getButton('Call'));
+    await advanceTime();
+
+    expect(fetchPhone).toHaveBeenCalledTimes(1);
   });
 
   it('offers no inspection of a rental', async () => {
@@ -138,9 +164,7 @@ describe('gallery', () => {
   it('pauses once it has scrolled off screen', async () => {
     await renderDetails(listing);
 
-    fireEvent.scroll(screen.getByTestId('details-scroll'), {
-      nativeEvent: { contentOffset: { y: 2_000 } },
-    });
+    scrollDetails(2_000);
 
     expect(listPlayingUrls()).toEqual([]);
   });

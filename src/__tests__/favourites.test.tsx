@@ -39,6 +39,18 @@ it('drops an unfavourited listing from the list', async () => {
   expect(await screen.findByText('No favourites yet')).toBeOnTheScreen();
 });
 
+it('restores an unfavourited listing on Undo', async () => {
+  const putFavourite = mockRoute('PUT /favourites/villa');
+  await renderFavourites({ id: 'villa' });
+  await pressByRole('button', 'Remove from favourites');
+  await screen.findByText('No favourites yet');
+
+  await pressByRole('button', 'Undo');
+
+  expect(await screen.findByText('Villa for sale in Al Narjis')).toBeOnTheScreen();
+  expect(putFavourite).toHaveBeenCalledTimes(1);
+});
+
 it('offers no comparison with one available listing', async () => {
   await renderFavourites({}, { status: 'paused' });
 
@@ -65,6 +77,18 @@ it('compares the price per m² of the selected listings', async () => {
 
   const texts = await screen.findAllByText(/^(10,000|5,000|Lowest)$/);
   expect(texts.map(({ children }) => children[0])).toEqual(['10,000', '5,000', 'Lowest']);
+});
+
+it('compares a monthly rent per year', async () => {
+  await renderFavourites(
+    { purpose: 'rent', rentPeriod: 'monthly', priceSar: 6_800 },
+    { purpose: 'rent', rentPeriod: 'yearly', priceSar: 75_000 },
+  );
+  await selectAllForComparison();
+
+  await pressByRole('button', 'Compare (2)');
+
+  expect(await screen.findByText('81,600')).toBeOnTheScreen();
 });
 
 it('explains a comparison link whose listings are gone', async () => {

@@ -102,6 +102,15 @@ describe('card', () => {
     expectedTexts.forEach((text) => expect(screen.getByText(text)).toBeOnTheScreen());
   });
 
+  it('opens Details from its price', async () => {
+    const listing = buildListing();
+    await renderFeed([listing]);
+
+    fireEvent.press(screen.getByText('SAR 2,000,000'));
+
+    expect(screen).toHavePathname(`/listings/${listing.id}`);
+  });
+
   it('falls back to the photos when there is no video', async () => {
     await renderFeed([buildListing({ media: [buildPhoto(), buildPhoto(), buildPhoto()] })]);
 

@@ -10,7 +10,7 @@ import type { Conversation } from '@/types/api';
 export function ThreadActions({ conversation }: { conversation: Conversation }) {
   const { listing, otherParty, readOnlyReason } = conversation;
   const { t } = useTranslation();
-  const callAdvertiser = useCallAdvertiser();
+  const { callAdvertiser, isCallPending } = useCallAdvertiser();
   const hasPhone = otherParty.id === listing.ownerId && listing.showPhone;
   if (otherParty.isDeleted) return null;
 
@@ -21,6 +21,7 @@ export function ThreadActions({ conversation }: { conversation: Conversation }) 
           icon={Phone}
           label={t('listing.actions.call')}
           variant="tint"
+          disabled={isCallPending}
           onPress={() => callAdvertiser(listing.id)}
         />
       )}

@@ -8,12 +8,13 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
 import { useFormatters } from '@/hooks/useFormatters';
+import { getDisplayName } from '@/lib/displayName';
 import type { Listing } from '@/types/api';
 
 export function AdvertiserRow({ advertiser }: { advertiser: Listing['owner'] }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const name = advertiser.displayName || t('details.sections.advertiser');
+  const name = getDisplayName(advertiser);
 
   return (
     <Pressable

@@ -24,7 +24,7 @@ export function DetailsActionBar({ listing }: { listing: Listing }) {
 function SeekerActions({ listing }: { listing: Listing }) {
   const { t } = useTranslation();
   const messageAdvertiser = useMessageAdvertiser();
-  const callAdvertiser = useCallAdvertiser();
+  const { callAdvertiser, isCallPending } = useCallAdvertiser();
 
   return (
     <>
@@ -40,6 +40,7 @@ function SeekerActions({ listing }: { listing: Listing }) {
           icon={Phone}
           label={t('listing.actions.call')}
           className="flex-1"
+          isLoading={isCallPending}
           onPress={() => callAdvertiser(listing.id)}
         />
       )}

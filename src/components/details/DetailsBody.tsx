@@ -13,7 +13,12 @@ import { ListingFieldTable } from './ListingFieldTable';
 import { ListingLocation } from './ListingLocation';
 import { ListingOverview } from './ListingOverview';
 
-export const DetailsBody = memo(function DetailsBody({ listing }: { listing: Listing }) {
+interface DetailsBodyProps {
+  listing: Listing;
+  isMapEnabled: boolean;
+}
+
+export const DetailsBody = memo(function DetailsBody({ listing, isMapEnabled }: DetailsBodyProps) {
   const { t } = useTranslation();
   const isOwner = useIsListingOwner(listing);
 
@@ -36,7 +41,7 @@ export const DetailsBody = memo(function DetailsBody({ listing }: { listing: Lis
         <ListingFieldTable listing={listing} />
       </DetailsSection>
       <DetailsSection title={t('details.sections.location')}>
-        <ListingLocation listing={listing} />
+        <ListingLocation listing={listing} isMapEnabled={isMapEnabled} />
       </DetailsSection>
       <DetailsSection title={t('details.sections.advertiser')}>
         <AdvertiserRow advertiser={listing.owner} />

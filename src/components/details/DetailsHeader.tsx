@@ -40,7 +40,7 @@ export function DetailsHeader({ isOverMedia, title, children }: DetailsHeaderPro
         style={{ minHeight: DETAILS_HEADER_HEIGHT }}
       >
         <BackButton variant={isOverMedia ? 'overlay' : 'plain'} />
-        <Text variant="row" weight="bold" numberOfLines={1} className="flex-1">
+        <Text variant="row" weight="bold" numberOfLines={1} adjustsFontSizeToFit className="flex-1">
           {isOverMedia ? '' : title}
         </Text>
         {children}

@@ -1,34 +1,26 @@
-import Bath from 'lucide-react-native/icons/bath';
-import BedDouble from 'lucide-react-native/icons/bed-double';
-import Coins from 'lucide-react-native/icons/coins';
-import Scaling from 'lucide-react-native/icons/scaling';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { LISTING_FIELD_ICONS } from '@/constants/listing';
 import { useListingFieldTexts } from '@/hooks/listing/useListingFieldTexts';
 import type { Listing } from '@/types/api';
 
 const MAX_TILE_COUNT = 3;
-/** By priority: the price per m² takes the place of the rooms that land and shops lack. */
-const FACTS = [
-  { name: 'area', icon: Scaling },
-  { name: 'bedrooms', icon: BedDouble },
-  { name: 'bathrooms', icon: Bath },
-  { name: 'pricePerM2', icon: Coins },
-] as const;
+/** By priority: the price per m² replaces the rooms that land and shops lack. */
+const FACT_NAMES = ['area', 'bedrooms', 'bathrooms', 'pricePerM2'] as const;
 
 export function FactTiles({ listing }: { listing: Listing }) {
   const { t } = useTranslation();
   const fieldTexts = useListingFieldTexts(listing);
-  const facts = FACTS.filter(({ name }) => fieldTexts[name]).slice(0, MAX_TILE_COUNT);
+  const factNames = FACT_NAMES.filter((name) => fieldTexts[name]).slice(0, MAX_TILE_COUNT);
 
   return (
     <View className="flex-row gap-2">
-      {facts.map(({ name, icon }) => (
+      {factNames.map((name) => (
         <View key={name} accessible className="flex-1 items-center rounded-tile bg-field px-1 py-3">
-          <Icon icon={icon} color="primary" />
+          <Icon icon={LISTING_FIELD_ICONS[name]} color="primary" />
           <Text variant="row" weight="bold" align="center" className="mt-1">
             {fieldTexts[name]}
           </Text>

@@ -9,6 +9,7 @@ import { ModerationMenu } from '@/components/moderation/ModerationMenu';
 import { IconButton } from '@/components/ui/IconButton';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { useGalleryHeight } from '@/hooks/listing/useGalleryHeight';
+import { useListingFormatters } from '@/hooks/listing/useListingFormatters';
 import { useShareListing } from '@/hooks/listing/useShareListing';
 import type { Listing } from '@/types/api';
 
@@ -21,19 +22,16 @@ export function ListingDetails({ listing }: { listing: Listing }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const galleryHeight = useGalleryHeight();
+  const { formatShortTitle } = useListingFormatters();
   const shareListing = useShareListing();
   const [isGalleryVisible, setIsGalleryVisible] = useState(true);
+  const [hasScrolled, setHasScrolled] = useState(false);
   const galleryEndOffset = galleryHeight - insets.top - DETAILS_HEADER_HEIGHT;
   const buttonVariant = isGalleryVisible ? 'overlay' : 'plain';
 
   return (
     <>
-      <DetailsHeader
-        isOverMedia={isGalleryVisible}
-        title={t(`details.shortTitle.${listing.purpose}`, {
-          type: t(`listing.type.${listing.type}`),
-        })}
-      >
+      <DetailsHeader isOverMedia={isGalleryVisible} title={formatShortTitle(listing)}>
         {listing.status === 'active' && (
           <IconButton
             icon={Share2}
@@ -48,12 +46,14 @@ export function ListingDetails({ listing }: { listing: Listing }) {
       <ScrollView
         testID="details-scroll"
         scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) =>
-          setIsGalleryVisible(nativeEvent.contentOffset.y < galleryEndOffset)
-        }
+        onScroll={({ nativeEvent }) => {
+          setHasScrolled(true);
+          setIsGalleryVisible(nativeEvent.contentOffset.y < galleryEndOffset);
+        }}
       >
         <InlineGallery listing={listing} height={galleryHeight} isPaused={!isGalleryVisible} />
-        <DetailsBody listing={listing} />
+        {/* Creating a map would compete with the screen transition and the video's start. */}
+        <DetailsBody listing={listing} isMapEnabled={hasScrolled} />
       </ScrollView>
       <OfflineBanner />
       <DetailsActionBar listing={listing} />

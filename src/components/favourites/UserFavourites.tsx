@@ -12,8 +12,11 @@ import { PagedCardList } from '@/components/ui/PagedCardList';
 import { Screen } from '@/components/ui/Screen';
 import { useComparisonSelection } from '@/hooks/favourites/useComparisonSelection';
 import { useFavourites } from '@/hooks/favourites/useFavourites';
+import { useSaveFavourite } from '@/hooks/favourites/useSaveFavourite';
+import { requireOnline } from '@/lib/guards';
 import { MIN_COMPARED_LISTINGS } from '@/lib/listing/comparison';
 import { flattenPages } from '@/lib/pagination';
+import { showToast } from '@/store/useToastStore';
 import type { Listing } from '@/types/api';
 
 import { UnavailableFavouriteCard } from './UnavailableFavouriteCard';
@@ -21,16 +24,30 @@ import { UnavailableFavouriteCard } from './UnavailableFavouriteCard';
 export function UserFavourites() {
   const { t } = useTranslation();
   const query = useFavourites();
+  const saveFavourite = useSaveFavourite();
   const { canCompare, selectedIds, toggleSelectionMode, toggleListing } = useComparisonSelection(
     flattenPages(query.data),
   );
+
+  // The card disappears at once, and the user may never find that listing again.
+  function offerUndo(listingId: string): void {
+    const onPress = () => requireOnline(() => saveFavourite({ listingId, isFavourite: true }));
+    const action = { label: t('favourites.undo'), onPress };
+    showToast({ message: t('favourites.removed'), tone: 'success', action });
+  }
 
   function renderFavourite({ item: listing }: { item: Listing }) {
     if (listing.status !== 'active') return <UnavailableFavouriteCard listing={listing} />;
     const selection = selectedIds
       ? { isSelected: selectedIds.includes(listing.id), onToggle: () => toggleListing(listing.id) }
       : undefined;
-    return <ListingCard listing={listing} selection={selection} />;
+    return (
+      <ListingCard
+        listing={listing}
+        selection={selection}
+        onUnfavourite={() => offerUndo(listing.id)}
+      />
+    );
   }
 
   return (

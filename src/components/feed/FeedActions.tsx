@@ -25,7 +25,7 @@ export const FeedActions = memo(function FeedActions({ listing }: { listing: Lis
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const messageAdvertiser = useMessageAdvertiser();
-  const callAdvertiser = useCallAdvertiser();
+  const { callAdvertiser, isCallPending } = useCallAdvertiser();
   const shareListing = useShareListing();
   const isOwner = useIsListingOwner(listing);
 
@@ -38,6 +38,7 @@ export const FeedActions = memo(function FeedActions({ listing }: { listing: Lis
       variant="overlay"
       icon={icon}
       label={t(`listing.actions.${name}`)}
+      disabled={name === 'call' && isCallPending}
       onPress={onPress}
     />
   );

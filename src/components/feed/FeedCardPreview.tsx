@@ -17,7 +17,7 @@ export function FeedCardPreview({ listing }: { listing: Listing }) {
     <ThemeView colorScheme="dark" className="h-[460px] overflow-hidden rounded-2xl bg-navy">
       <FeedCardMedia listing={listing} player={player} isActive={isScreenVisible} />
       <View className="pointer-events-none flex-1 flex-row items-end px-4 pb-6">
-        <FeedCardInfo listing={listing} />
+        <FeedCardInfo isPreview listing={listing} />
       </View>
     </ThemeView>
   );

@@ -11,20 +11,25 @@ import Animated, {
 
 import { IconButton, type IconButtonProps } from '@/components/ui/IconButton';
 import { useFavourite } from '@/hooks/favourites/useFavourite';
-import { useSignedInUser } from '@/hooks/useSignedInUser';
+import { useIsListingOwner } from '@/hooks/listing/useIsListingOwner';
 import type { Listing } from '@/types/api';
 
 const PEAK_SCALE = 1.35;
 
 interface FavouriteButtonProps extends Pick<IconButtonProps, 'variant'> {
   listing: Pick<Listing, 'id' | 'ownerId' | 'isFavourite'>;
+  onUnfavourite?: () => void;
 }
 
 /** The heart. An owner sees none on their own listing. */
-export function FavouriteButton({ listing, variant = 'floating' }: FavouriteButtonProps) {
+export function FavouriteButton({
+  listing,
+  variant = 'floating',
+  onUnfavourite,
+}: FavouriteButtonProps) {
   const { t } = useTranslation();
-  const user = useSignedInUser();
-  const { isFavourite, toggleFavourite } = useFavourite(listing);
+  const isOwner = useIsListingOwner(listing);
+  const { isFavourite, toggleFavourite } = useFavourite(listing, onUnfavourite);
   const scale = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const previousListing = useRef(listing);
@@ -37,7 +42,7 @@ export function FavouriteButton({ listing, variant = 'floating' }: FavouriteButt
     scale.set(withSequence(withTiming(PEAK_SCALE, { duration: 110 }), withSpring(1)));
   }, [listing, scale]);
 
-  if (user?.id === listing.ownerId) return null;
+  if (isOwner) return null;
 
   return (
     <Animated.View style={animatedStyle}>

@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import { router } from 'expo-router';
+import Images from 'lucide-react-native/icons/images';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
@@ -23,13 +24,15 @@ interface ListingCardProps {
   listing: Listing;
   /** Makes the card a checkbox instead of a link. */
   selection?: { isSelected: boolean; onToggle: () => void };
+  onUnfavourite?: () => void;
 }
 
-export function ListingCard({ listing, selection }: ListingCardProps) {
+export function ListingCard({ listing, selection, onUnfavourite }: ListingCardProps) {
   const { t } = useTranslation();
-  const { formatDuration, formatTimeAgo } = useFormatters();
+  const { formatDuration, formatNumber, formatTimeAgo } = useFormatters();
   const { formatListingLocation, formatListingPrice, formatListingTitle } = useListingFormatters();
-  const [cover] = getListingPhotos(listing);
+  const photos = getListingPhotos(listing);
+  const [cover] = photos;
   const video = getListingVideo(listing);
   const title = formatListingTitle(listing);
 
@@ -54,18 +57,18 @@ export function ListingCard({ listing, selection }: ListingCardProps) {
             <Badge tone="overlay" label={t(`listing.type.${listing.type}`)} />
           </View>
           {selection && <SelectionMark isSelected={selection.isSelected} />}
-          {video && (
-            <Badge
-              tone="overlay"
-              icon={Play}
-              label={formatDuration(video.durationS ?? 0)}
-              className="absolute bottom-3 end-3"
-            />
-          )}
+          <View className="absolute bottom-3 end-3 flex-row gap-1.5">
+            {photos.length > 1 && (
+              <Badge tone="overlay" icon={Images} label={formatNumber(photos.length)} />
+            )}
+            {video && (
+              <Badge tone="overlay" icon={Play} label={formatDuration(video.durationS ?? 0)} />
+            )}
+          </View>
         </View>
         <View className="gap-1 px-4 py-3">
           <ListingPrice listing={listing} />
-          <Text variant="row" weight="semibold" numberOfLines={1}>
+          <Text variant="row" weight="semibold" numberOfLines={2}>
             {title}
           </Text>
           <View className="flex-row items-center gap-1">
@@ -79,7 +82,7 @@ export function ListingCard({ listing, selection }: ListingCardProps) {
             >
               {formatListingLocation(listing)}
             </Text>
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" className="ms-2">
               {formatTimeAgo(listing.activatedAt ?? listing.createdAt)}
             </Text>
           </View>
@@ -90,7 +93,7 @@ export function ListingCard({ listing, selection }: ListingCardProps) {
       </Pressable>
       {!selection && (
         <View className="absolute end-3 top-3">
-          <FavouriteButton listing={listing} />
+          <FavouriteButton listing={listing} onUnfavourite={onUnfavourite} />
         </View>
       )}
     </View>

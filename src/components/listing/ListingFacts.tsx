@@ -1,12 +1,9 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Bath from 'lucide-react-native/icons/bath';
-import BedDouble from 'lucide-react-native/icons/bed-double';
-import Scaling from 'lucide-react-native/icons/scaling';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { LISTING_FIELD_ICONS } from '@/constants/listing';
 import type { ThemeColor } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Listing } from '@/types/api';
@@ -26,20 +23,22 @@ export function ListingFacts({
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
 
-  const renderFact = (icon: LucideIcon, label: string, roomCount = 0) => (
+  const renderFact = (name: keyof typeof LISTING_FIELD_ICONS, label: string, roomCount = 0) => (
     <View className="flex-row items-center gap-1.5">
-      <Icon icon={icon} size={16} color={iconColor} />
-      <Text weight="medium">{isCompact && roomCount > 0 ? formatNumber(roomCount) : label}</Text>
+      <Icon icon={LISTING_FIELD_ICONS[name]} size={16} color={iconColor} />
+      <Text aria-label={label} weight="medium">
+        {isCompact && roomCount > 0 ? formatNumber(roomCount) : label}
+      </Text>
     </View>
   );
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-4">
-      {renderFact(Scaling, t('listing.area', { value: areaM2 }))}
+      {renderFact('area', t('listing.area', { value: areaM2 }))}
       {bedrooms !== null &&
-        renderFact(BedDouble, t('listing.bedrooms', { count: bedrooms }), bedrooms)}
+        renderFact('bedrooms', t('listing.bedrooms', { count: bedrooms }), bedrooms)}
       {bathrooms !== null &&
-        renderFact(Bath, t('listing.bathrooms', { count: bathrooms }), bathrooms)}
+        renderFact('bathrooms', t('listing.bathrooms', { count: bathrooms }), bathrooms)}
     </View>
   );
 }

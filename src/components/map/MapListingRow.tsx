@@ -20,7 +20,8 @@ export type MapListing = Listing & { distanceKm?: number };
 export function MapListingRow({ listing }: { listing: MapListing }) {
   const { t } = useTranslation();
   const { localizeDigits } = useFormatters();
-  const { formatListingLocation, formatListingPrice, formatListingTitle } = useListingFormatters();
+  const { formatListingLocation, formatListingPrice, formatListingTitle, formatShortTitle } =
+    useListingFormatters();
   const cover = getListingCover(listing);
   const title = formatListingTitle(listing);
   const distance = listing.distanceKm?.toFixed(1);
@@ -54,7 +55,7 @@ export function MapListingRow({ listing }: { listing: MapListing }) {
             <ListingPrice listing={listing} variant="section" />
           </View>
           <Text weight="semibold" numberOfLines={1}>
-            {title}
+            {formatShortTitle(listing)}
           </Text>
           <Text variant="caption" color="muted" numberOfLines={1}>
             {formatListingLocation(listing)}

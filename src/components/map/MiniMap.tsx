@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
 
 import type { Coordinates } from '@/types/geo';
 
@@ -13,10 +12,8 @@ export function MiniMap({ listing, onPress }: { listing: Coordinates; onPress?: 
   const target = useMemo(() => ({ center: { lat, lng }, zoom: DISTRICT_ZOOM }), [lat, lng]);
 
   return (
-    <View className="h-44 overflow-hidden rounded-tile border border-border">
-      <MapCanvas target={target} isInteractive={false} onPress={onPress}>
-        <CenterPin />
-      </MapCanvas>
-    </View>
+    <MapCanvas target={target} isInteractive={false} onPress={onPress}>
+      <CenterPin />
+    </MapCanvas>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { toggleSound, usePlaybackStore } from '@/store/usePlaybackStore';
 
-export function SoundButton({ className }: { className?: string }) {
+export function SoundButton() {
   const { t } = useTranslation();
   const isMuted = usePlaybackStore((playback) => playback.isMuted);
 
@@ -14,7 +14,6 @@ export function SoundButton({ className }: { className?: string }) {
       variant="overlay"
       icon={isMuted ? VolumeX : Volume2}
       label={t(isMuted ? 'feed.video.unmute' : 'feed.video.mute')}
-      className={className}
       onPress={toggleSound}
     />
   );

@@ -17,6 +17,7 @@ interface FavouriteControls {
 
 export function useFavourite(
   listing: Pick<Listing, 'id' | 'ownerId' | 'isFavourite'>,
+  onUnfavourite?: () => void,
 ): FavouriteControls {
   const saveFavourite = useSaveFavourite();
   const { isFavourite } = listing;
@@ -29,6 +30,7 @@ export function useFavourite(
     }
     void impactAsync(ImpactFeedbackStyle.Light);
     saveFavourite({ listingId: listing.id, isFavourite: !isFavourite });
+    if (isFavourite) onUnfavourite?.();
   }
 
   const toggleFavourite = (): void => requireOnline(() => requireSignIn(toggleAsUser));

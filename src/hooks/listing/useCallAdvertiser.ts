@@ -4,8 +4,20 @@ import { openDialer } from '@/lib/externalApps';
 import { requireOnline } from '@/lib/guards';
 import { fetchListingPhone } from '@/services/listings';
 
+interface CallControls {
+  callAdvertiser: (listingId: string) => void;
+  isCallPending: boolean;
+}
+
 /** The number is in no listing payload, so each call requests it and hands it to the dialer. */
-export function useCallAdvertiser(): (listingId: string) => void {
-  const { mutate } = useMutation({ mutationFn: fetchListingPhone, onSuccess: openDialer });
-  return (listingId) => requireOnline(() => mutate(listingId));
+export function useCallAdvertiser(): CallControls {
+  const { mutate, isPending } = useMutation({
+    mutationFn: fetchListingPhone,
+    onSuccess: (phone) => void openDialer(phone),
+  });
+
+  return {
+    callAdvertiser: (listingId) => requireOnline(() => mutate(listingId)),
+    isCallPending: isPending,
+  };
 }

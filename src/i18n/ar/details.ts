@@ -2,9 +2,13 @@ import type { ArabicTexts } from '../ArabicTexts';
 import type { details as english } from '../en/details';
 
 export const details: ArabicTexts<typeof english> = {
-  shortTitle: { sale: '{{type}} للبيع', rent: '{{type}} للإيجار' },
   sections: { fields: 'تفاصيل العقار', location: 'الموقع', advertiser: 'المعلن' },
-  fields: { published: 'تاريخ النشر', updated: 'آخر تحديث', views: 'المشاهدات', likes: 'الإعجابات' },
+  fields: {
+    published: 'تاريخ النشر',
+    updated: 'آخر تحديث',
+    views: 'المشاهدات',
+    likes: 'الإعجابات',
+  },
   gallery: {
     position: '{{position, number}} من {{total, number}}',
     open: 'عرض بملء الشاشة',

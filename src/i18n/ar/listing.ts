@@ -13,6 +13,7 @@ export const listing: ArabicTexts<typeof english> = {
     removed: 'محذوف',
   },
   title: { sale: '{{type}} للبيع في {{district}}', rent: '{{type}} للإيجار في {{district}}' },
+  shortTitle: { sale: '{{type}} للبيع', rent: '{{type}} للإيجار' },
   location: '{{district}}، {{city}}',
   price: '{{value, number}} ر.س',
   compactPrice: {

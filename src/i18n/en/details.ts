@@ -1,5 +1,4 @@
 export const details = {
-  shortTitle: { sale: '{{type}} for sale', rent: '{{type}} for rent' },
   sections: { fields: 'Property details', location: 'Location', advertiser: 'Advertiser' },
   fields: { published: 'Published', updated: 'Last updated', views: 'Views', likes: 'Likes' },
   gallery: {

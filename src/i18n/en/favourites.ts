@@ -2,6 +2,8 @@ export const favourites = {
   title: 'Favourites',
   add: 'Add to favourites',
   remove: 'Remove from favourites',
+  removed: 'Removed from favourites',
+  undo: 'Undo',
   ownListing: "You can't favourite your own listing.",
   empty: {
     title: 'No favourites yet',

@@ -11,7 +11,7 @@ export const feed = {
   },
   end: {
     title: "You've seen them all",
-    hint: 'New properties appear at the top as soon as they are published.',
+    hint: 'Come back later for new properties, or take another look.',
     action: 'Back to the top',
   },
 };

@@ -10,6 +10,7 @@ export const listing = {
     removed: 'Removed',
   },
   title: { sale: '{{type}} for sale in {{district}}', rent: '{{type}} for rent in {{district}}' },
+  shortTitle: { sale: '{{type}} for sale', rent: '{{type}} for rent' },
   location: '{{district}}, {{city}}',
   price: 'SAR {{value, number}}',
   compactPrice: {

@@ -7,8 +7,12 @@ const MONTHS_PER_YEAR = 12;
 const MIN_ROUNDED_PRICE_SAR = 100;
 
 /** Rent is per year, so that monthly and yearly listings are comparable. */
-function getComparablePricePerM2({ priceSar, areaM2, rentPeriod }: Listing): number {
-  return (priceSar * (rentPeriod === 'monthly' ? MONTHS_PER_YEAR : 1)) / areaM2;
+export function getComparablePrice({ priceSar, rentPeriod }: Listing): number {
+  return priceSar * (rentPeriod === 'monthly' ? MONTHS_PER_YEAR : 1);
+}
+
+function getComparablePricePerM2(listing: Listing): number {
+  return getComparablePrice(listing) / listing.areaM2;
 }
 
 export function getRoundedPricePerM2(listing: Listing): number {

@@ -12,6 +12,8 @@ export interface ListingFormatters {
   formatListingPrice(listing: Pick<Listing, 'priceSar' | 'rentPeriod'>): string;
   /** "Villa for sale in Al Narjis" */
   formatListingTitle(listing: Pick<Listing, 'type' | 'purpose' | 'district'>): string;
+  /** "Villa for sale" */
+  formatShortTitle(listing: Pick<Listing, 'type' | 'purpose'>): string;
   /** "Al Narjis, Riyadh" */
   formatListingLocation(listing: Pick<Listing, 'city' | 'district'>): string;
 }
@@ -40,6 +42,8 @@ export function createListingFormatters(
         type: t(`listing.type.${type}`),
         district: getLocalizedName(district),
       }),
+    formatShortTitle: ({ type, purpose }) =>
+      t(`listing.shortTitle.${purpose}`, { type: t(`listing.type.${type}`) }),
     formatListingLocation: ({ city, district }) =>
       t('listing.location', { district: getLocalizedName(district), city: getLocalizedName(city) }),
   };
