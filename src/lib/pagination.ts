@@ -2,6 +2,9 @@ import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query
 
 import type { Page } from '@/types/api';
 
+import { isInfiniteData, keepFirstPages } from './infiniteData';
+import { queryClient } from './queryClient';
+
 export type PagedQueryResult<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
 
 interface CursorOptions<PageData> {
@@ -27,4 +30,17 @@ export function flattenPages<Item>(data: InfiniteData<Page<Item>> | undefined): 
 
 export function loadNextPage(query: PagedQueryResult<unknown>): void {
   if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+}
+
+/** Refetches a list that is scrolled to its top. `refetch` alone requests every loaded page. */
+export function refetchFirstPage(query: PagedQueryResult<unknown>): Promise<unknown> {
+  // A result does not expose its key, but it shares `pageParams` with its cache entry.
+  const pageParams = query.data?.pageParams;
+  queryClient.setQueriesData(
+    {
+      predicate: ({ state }) => isInfiniteData(state.data) && state.data.pageParams === pageParams,
+    },
+    (data) => keepFirstPages(data, 1),
+  );
+  return query.refetch();
 }

@@ -2,8 +2,10 @@ import { MutationCache, noop, QueryCache, QueryClient } from '@tanstack/react-qu
 
 import { hasErrorStatus, isClientError } from './apiError';
 import { showErrorToast } from './errorMessages';
+import { keepFirstPages } from './infiniteData';
 
 const STALE_TIME_MS = 30_000;
+const MAX_INACTIVE_PAGES = 3;
 
 const queryCache = new QueryCache({
   onError: (error, query) => {
@@ -13,6 +15,13 @@ const queryCache = new QueryCache({
       void queryClient.refetchQueries({ queryKey: query.queryKey, exact: true });
     });
   },
+});
+
+// A list reopens at its top, and would then refetch every page that it had loaded, in series.
+queryCache.subscribe(({ type, query }) => {
+  if (type !== 'observerRemoved' || query.getObserversCount() > 0) return;
+  const data = keepFirstPages(query.state.data, MAX_INACTIVE_PAGES);
+  if (data !== query.state.data) query.setState({ data });
 });
 
 const mutationCache = new MutationCache({

@@ -1,28 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { InfiniteData } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
+
+import { isInfiniteData, keepFirstPages } from './infiniteData';
 
 export const PERSISTED_QUERY_MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 
 // Android's AsyncStorage holds about 2 MB in one entry.
 const MAX_PERSISTED_FEEDS = 4;
 const MAX_PERSISTED_PAGES = 3;
-
-function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === 'object' && data !== null && 'pages' in data;
-}
-
-function keepFirstPages(data: unknown): unknown {
-  if (!isInfiniteData(data)) return data;
-  return {
-    pages: data.pages.slice(0, MAX_PERSISTED_PAGES),
-    pageParams: data.pageParams.slice(0, MAX_PERSISTED_PAGES),
-  };
-}
 
 function keepRecentFeeds(client: PersistedClient): PersistedClient {
   const { queries } = client.clientState;
@@ -46,6 +35,6 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   dehydrateOptions: {
     shouldDehydrateQuery: (query) =>
       query.meta?.isPersisted === true && query.state.data !== undefined,
-    serializeData: keepFirstPages,
+    serializeData: (data) => keepFirstPages(data, MAX_PERSISTED_PAGES),
   },
 };

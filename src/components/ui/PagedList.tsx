@@ -2,10 +2,15 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { type ReactNode, useMemo } from 'react';
 
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { flattenPages, loadNextPage, type PagedQueryResult } from '@/lib/pagination';
+import {
+  flattenPages,
+  loadNextPage,
+  type PagedQueryResult,
+  refetchFirstPage,
+} from '@/lib/pagination';
 
+import { NextPageStatus } from './NextPageStatus';
 import { QueryView } from './QueryView';
-import { Spinner } from './Spinner';
 
 export interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   query: PagedQueryResult<Item>;
@@ -22,7 +27,7 @@ export function PagedList<Item extends { id: string }>({
   ...listProps
 }: PagedListProps<Item>) {
   const items = useMemo(() => flattenPages(query.data), [query.data]);
-  const refreshProps = usePullToRefresh(query.refetch);
+  const refreshProps = usePullToRefresh(() => refetchFirstPage(query));
 
   return (
     <QueryView query={query} skeleton={skeleton}>
@@ -37,7 +42,7 @@ export function PagedList<Item extends { id: string }>({
             maintainVisibleContentPosition={{ disabled: true }}
             onEndReached={() => loadNextPage(query)}
             onEndReachedThreshold={1.5}
-            ListFooterComponent={query.isFetchingNextPage ? <Spinner className="py-4" /> : null}
+            ListFooterComponent={<NextPageStatus query={query} />}
             {...refreshProps}
             {...listProps}
           />

@@ -23,6 +23,11 @@ export const common: ArabicTexts<typeof english> = {
   noAppForLink: 'لا يوجد على جهازك تطبيق يفتح هذا الرابط.',
   invalidNumber: 'أدخل رقماً، مثل 45,000.',
   ambiguousNumber: 'الفاصلة قد تعني آلافاً أو كسوراً. اكتب الرقم بدونها.',
+  nextPage: {
+    failed: 'تعذّر تحميل البقية.',
+    offline: 'سيُحمَّل المزيد عند عودة الاتصال.',
+    load: 'تحميل المزيد',
+  },
   tabs: {
     feed: 'الرئيسية',
     search: 'البحث',

@@ -20,6 +20,11 @@ export const common = {
   noAppForLink: 'No app on this device can open that.',
   invalidNumber: 'Enter a number, such as 45,000.',
   ambiguousNumber: 'The separator could mean thousands or decimals. Write the number without it.',
+  nextPage: {
+    failed: "We couldn't load the rest.",
+    offline: 'More will load when your connection returns.',
+    load: 'Load more',
+  },
   tabs: {
     feed: 'Feed',
     search: 'Search',
