@@ -30,6 +30,10 @@ const ROUTER_PUSH = {
   property: 'push',
   message: 'Use router.navigate: with push, a double tap opens the screen twice.',
 };
+const BROWSER_ONLY_CLASSES = {
+  selector: 'Literal[value=/(^| )((rtl|ltr):|border-[se](-| |$)|text-(start|end))/]',
+  message: 'This class works in the preview, but NativeWind drops or misplaces it on a phone.',
+};
 
 function restrictImports(files, patterns) {
   return {
@@ -66,6 +70,7 @@ module.exports = defineConfig([
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { ignores: ['**/__tests__/**'], rules: { 'no-restricted-properties': ['error', ROUTER_PUSH] } },
+  { files: ['{app,src}/**'], rules: { 'no-restricted-syntax': ['error', BROWSER_ONLY_CLASSES] } },
   restrictImports(['index.ts', 'src/**'], [PHONE_ONLY_MODULES]),
   restrictImports(['src/adapters/**'], []),
   restrictImports(['app/**', 'src/components/**'], [PHONE_ONLY_MODULES, DATA_LAYER]),
