@@ -30,6 +30,13 @@ const STORES = [
 // Timers are fake in screen tests, so this covers a query's retry delay at no cost.
 configure({ asyncUtilTimeout: 5_000 });
 
+// A garbage collection timer outlives `queryClient.clear()` and would keep Jest from exiting.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
 beforeEach(async () => {
   resetFakeApi();
   resetFakeWebSocket();

@@ -1,20 +1,30 @@
 import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import { Pressable } from 'react-native';
 
 import { Icon } from './Icon';
 import { UserText } from './UserText';
 
+const MARKS = {
+  radio: { selected: Check, unselected: null },
+  checkbox: { selected: SquareCheck, unselected: Square },
+};
+
 interface OptionRowProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
-  role?: 'radio' | 'checkbox';
+  role?: keyof typeof MARKS;
   icon?: LucideIcon;
 }
 
 export function OptionRow({ label, isSelected, onPress, role = 'radio', icon }: OptionRowProps) {
+  const mark = MARKS[role][isSelected ? 'selected' : 'unselected'];
+  const iconColor = isSelected ? 'primary' : 'muted';
+
   return (
     <Pressable
       role={role}
@@ -26,7 +36,7 @@ export function OptionRow({ label, isSelected, onPress, role = 'radio', icon }: 
         isSelected ? 'border-primary bg-tint' : 'border-field bg-field',
       )}
     >
-      {icon && <Icon icon={icon} color={isSelected ? 'primary' : 'muted'} />}
+      {icon && <Icon icon={icon} color={iconColor} />}
       <UserText
         variant="row"
         align="start"
@@ -36,7 +46,7 @@ export function OptionRow({ label, isSelected, onPress, role = 'radio', icon }: 
       >
         {label}
       </UserText>
-      {isSelected && <Icon icon={Check} color="primary" />}
+      {mark && <Icon icon={mark} color={iconColor} />}
     </Pressable>
   );
 }

@@ -8,6 +8,8 @@ import { FocusedStatusBar } from './FocusedStatusBar';
 import { Text } from './Text';
 import { UserText } from './UserText';
 
+const MAX_TITLE_FONT_SCALE = 1.3;
+
 const VARIANTS = {
   card: {
     className: 'border-b border-border bg-card',
@@ -61,7 +63,7 @@ export function ScreenHeader({
 
   return (
     <View className={clsx(className, headerClassName)} style={{ paddingTop: insets.top }}>
-      <FocusedStatusBar isOverDarkContent={variant === 'navy'} />
+      <FocusedStatusBar isOverDarkContent={variant !== 'card'} />
       <View className={clsx('min-h-16 flex-row items-center gap-2 py-2', isTab ? 'px-4' : 'px-3')}>
         {!isTab && (
           <BackButton isClose={hasCloseButton} variant={backButtonVariant} onPress={onBack} />
@@ -72,7 +74,8 @@ export function ScreenHeader({
             align="start"
             variant={isTab ? 'title' : 'section'}
             color={titleColor}
-            numberOfLines={1}
+            numberOfLines={subtitle ? 1 : 2}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           >
             {title}
           </UserText>

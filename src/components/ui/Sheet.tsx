@@ -4,6 +4,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { useNavigation } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { type PropsWithChildren, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -52,7 +53,11 @@ function OpenSheet({ title, isTall, hasOwnGestures, onClose, children }: SheetPr
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const paddingBottom = Math.max(insets.bottom, keyboardHeight);
   const modalRef = useRef<BottomSheetModal>(null);
+  const navigation = useNavigation();
   useHardwareBack(onClose);
+
+  // The portal is above every screen, including one that a notification or a link opens.
+  useEffect(() => navigation.addListener('blur', () => onClose()), [navigation, onClose]);
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -37,13 +37,15 @@ export function ToastHost() {
   const { message, tone, action } = toast;
 
   return (
-    // Without an action, presses pass through to the header under the toast.
+    // The toast covers the header, so a press dismisses it or, without an action, passes through.
     <View
       className="absolute inset-x-4 z-50"
       style={{ top: insets.top + 8, pointerEvents: action ? 'auto' : 'none' }}
     >
       <Animated.View key={message} entering={FadeInUp.duration(200)}>
-        <View
+        <Pressable
+          accessible={false}
+          onPress={hideToast}
           className="min-h-14 flex-row items-center gap-3 rounded-2xl border border-border bg-card py-1.5 pe-2 ps-4"
           style={FLOATING_SHADOW}
         >
@@ -62,7 +64,7 @@ export function ToastHost() {
               }}
             />
           )}
-        </View>
+        </Pressable>
       </Animated.View>
     </View>
   );
