@@ -27,6 +27,11 @@ export interface Formatters {
   getLocalizedName(entity: { nameAr: string; nameEn: string }): string;
 }
 
+/** date-fns writes a nominative dual after the preposition, and a masculine "one" for a year. */
+function correctArabicDistance(distance: string): string {
+  return distance.replace(/ان$/, 'ين').replace(/سنة واحد$/, 'سنة واحدة');
+}
+
 export function createFormatters(locale: Locale, digitSystem: DigitSystem): Formatters {
   const dateLocale = DATE_LOCALES[locale];
   const localizeDigits = (text: string): string => convertDigits(text, digitSystem);
@@ -42,8 +47,7 @@ export function createFormatters(locale: Locale, digitSystem: DigitSystem): Form
       const now = Date.now();
       const time = Math.min(Date.parse(instant), now - MINUTE_MS);
       const distance = formatDistanceStrict(time, now, { locale: dateLocale, addSuffix: true });
-      // date-fns writes the Arabic dual in the nominative; after the preposition it is genitive.
-      return localizeDigits(distance.replace(/ان$/, 'ين'));
+      return localizeDigits(correctArabicDistance(distance));
     },
     formatDuration: (seconds) =>
       localizeDigits(

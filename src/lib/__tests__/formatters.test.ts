@@ -34,3 +34,9 @@ it('writes an Arabic dual in the genitive', () => {
 
   expect(arabic.formatTimeAgo(instant)).toBe('منذ دقيقتين');
 });
+
+it('writes one Arabic year in the feminine', () => {
+  const instant = new Date(Date.now() - 370 * 86_400_000).toISOString();
+
+  expect(arabic.formatTimeAgo(instant)).toBe('منذ سنة واحدة');
+});
