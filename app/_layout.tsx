@@ -9,13 +9,19 @@ export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScree
 /** A screen opened by a link has the tabs behind it. */
 export const unstable_settings = { anchor: '(tabs)' };
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back by default, which competes with galleries and charts.
+  fullScreenGestureEnabled: false,
+};
+
 export default function RootLayout() {
   const isReady = useIsAppReady();
   if (!isReady) return null;
 
   return (
     <AppProviders>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={SCREEN_OPTIONS} />
       <BackgroundTasks />
     </AppProviders>
   );

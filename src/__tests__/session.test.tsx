@@ -27,6 +27,16 @@ it('deletes a token that a previous installation left in the keychain', async ()
   expect(await tokenStorage.loadToken()).toBeNull();
 });
 
+it('starts as a guest when the stored token cannot be read', async () => {
+  useAuthStore.setState({ user: buildUser() });
+  const loadToken = jest.fn().mockRejectedValue(new Error('decryption failed'));
+  const tokenStorage = { ...createFakeTokenStorage(), loadToken };
+
+  await renderApp('/profile', { adapters: { tokenStorage } });
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
 it('signs out on a 401 response', async () => {
   const { adapters } = await renderApp('/profile', { user: buildUser() });
   mockRoute('GET /me', buildErrorResponse(401, 'authentication_failed'));

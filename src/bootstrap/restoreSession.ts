@@ -14,7 +14,11 @@ export async function restoreSession(tokenStorage: TokenStorage): Promise<void> 
   // The iOS keychain outlives an uninstallation, so a first launch can find a previous token.
   if (isFirstLaunch) await tokenStorage.deleteToken();
 
-  const [token] = await Promise.all([tokenStorage.loadToken(), useAuthStore.persist.rehydrate()]);
+  const [token] = await Promise.all([
+    // An unreadable keystore must not leave the stored user signed in without a token.
+    tokenStorage.loadToken().catch(() => null),
+    useAuthStore.persist.rehydrate(),
+  ]);
   if (!token) {
     useAuthStore.setState({ user: null });
     return;

@@ -40,10 +40,9 @@ apiClient.interceptors.request.use((request) => {
 });
 
 apiClient.interceptors.response.use(undefined, (error: unknown) => {
-  if (!isAxiosError(error)) throw error;
+  if (isCancel(error) || !isAxiosError(error)) throw error;
   const apiError = new ApiError(error);
   const sentAuthorization = error.config?.headers.Authorization;
-  if (isCancel(error)) throw error;
 
   // A late 401 for a previous token must not end the current session.
   const isCurrentToken = sentAuthorization && sentAuthorization === getAuthorizationHeader();

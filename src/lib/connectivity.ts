@@ -4,11 +4,21 @@ import { AppState } from 'react-native';
 
 const OFFLINE_POLL_INTERVAL_MS = 3_000;
 
+/**
+ * On Android, NetInfo also reports the system's own result, which is false on a network that reaches
+ * the API but not Google. It does not report its next successful check, so this function does.
+ */
+async function applyHealthResponse({ status }: Response): Promise<boolean> {
+  const isReachable = status === 204;
+  onlineManager.setOnline(isReachable);
+  return isReachable;
+}
+
 /** Tells TanStack Query whether the API is reachable and whether the app is in the foreground. */
 export function monitorConnectivity(healthUrl: string): void {
   NetInfo.configure({
     reachabilityUrl: healthUrl,
-    reachabilityTest: async (response) => response.status === 204,
+    reachabilityTest: applyHealthResponse,
     reachabilityShortTimeout: OFFLINE_POLL_INTERVAL_MS,
     useNativeReachability: false,
   });

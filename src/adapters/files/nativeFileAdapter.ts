@@ -5,6 +5,7 @@ import { createMediaPicker } from './createMediaPicker';
 import type { FileAdapter } from './FileAdapter';
 
 const PDF_MIME_TYPE = 'application/pdf';
+const DEFAULT_PDF_NAME = 'document.pdf';
 const MILLISECONDS_PER_SECOND = 1000;
 
 /** Resolved at each use, because an iOS update changes the path of the document directory. */
@@ -19,8 +20,10 @@ export const nativeFileAdapter: FileAdapter = {
     const { result: file } = await File.pickFileAsync({ mimeTypes: PDF_MIME_TYPE });
     if (!file) return null;
     // React Native's FormData streams a file from this descriptor, which the DOM types omit.
-    const descriptor: unknown = { uri: file.uri, name: 'document.pdf', type: PDF_MIME_TYPE };
-    return { name: file.name, sizeBytes: file.size, formPart: descriptor as Blob };
+    const descriptor: unknown = { uri: file.uri, name: DEFAULT_PDF_NAME, type: PDF_MIME_TYPE };
+    // On Android, `name` is the end of a content URI, which can be a document id such as msf:42.
+    const name = file.extension ? file.name : DEFAULT_PDF_NAME;
+    return { name, sizeBytes: file.size, formPart: descriptor as Blob };
   },
 
   getSizeBytes: async (temporaryUri) => new File(temporaryUri).size,

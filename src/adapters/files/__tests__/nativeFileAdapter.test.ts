@@ -32,6 +32,16 @@ it.each([
   expect([...new Uint8Array(await files.readChunk(fileName, offset, 3))]).toEqual(expectedBytes);
 });
 
+it.each([
+  ['file:///tmp/report.pdf', 'report.pdf'],
+  ['content://downloads/document/msf%3A42', 'document.pdf'],
+])('names the PDF picked at %s', async (uri, expectedName) => {
+  const { name, extension } = new File(uri);
+  jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ result: { uri, name, extension } });
+
+  expect(await files.pickPdf()).toMatchObject({ name: expectedName });
+});
+
 it('deletes a stored file, and ignores a repeated deletion', async () => {
   const fileName = await files.persistFile(createCachedFile().uri);
 
