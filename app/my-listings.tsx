@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import House from 'lucide-react-native/icons/house';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,8 @@ import { requireSignIn } from '@/lib/guards';
 
 export default function MyListingsScreen() {
   const { t } = useTranslation();
+  // Each new listing resets the filter and the scroll position, either of which could hide it.
+  const { publishedId } = useLocalSearchParams<{ publishedId?: string }>();
 
   return (
     <Screen
@@ -32,7 +34,7 @@ export default function MyListingsScreen() {
         title={t('myListings.guest.title')}
         hint={t('myListings.guest.hint')}
       >
-        <MyListings />
+        <MyListings key={publishedId} />
       </SignInGate>
     </Screen>
   );

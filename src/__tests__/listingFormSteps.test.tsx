@@ -1,5 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { replaceStoredUser } from '@/store/useAuthStore';
 import { useDraftStore } from '@/store/useDraftStore';
 import { buildUser } from '@/testing/builders';
 import { buildErrorResponse, mockRoute } from '@/testing/fakeApi';
@@ -56,6 +58,14 @@ it('stops a jump ahead at the first incomplete step', async () => {
   expectCurrentStep('Media');
 });
 
+it('repeats the price with grouped digits while it is typed', async () => {
+  await renderDraft({ step: 'basics', values: { purpose: 'rent' } });
+
+  fireEvent.changeText(screen.getByLabelText('Yearly rent'), '٤٥٠٠٠');
+
+  expect(screen.getByText('Shown as SAR 45,000 /year')).toBeOnTheScreen();
+});
+
 it('hides bedrooms for land', async () => {
   await renderDraft({ step: 'details', values: { type: 'land' } });
 
@@ -88,6 +98,27 @@ describe('media', () => {
     expect(getDraftValues().photoIds).toHaveLength(15);
   });
 
+  it('disables Next until the picker has delivered its files', async () => {
+    const { files } = await renderDraft({ step: 'media' });
+    files.pickMedia.mockReturnValue(new Promise(() => {}));
+
+    await pressByRole('button', 'Add a video');
+
+    expect(await screen.findByRole('button', { name: 'Next', disabled: true })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Cancel', 1],
+    ['Remove', 0],
+  ])('answering "%s" to removing the video keeps %i local copy', async (answer, expectedCount) => {
+    const { files } = await renderDraft({ step: 'media', uploads: [{ kind: 'video' }] });
+    await pressByRole('button', 'Remove the video');
+
+    await pressByRole('button', answer);
+
+    expect(files.storedSizes.size).toBe(expectedCount);
+  });
+
   it('moves a photo to the cover position', async () => {
     const { photoIds } = await renderDraft({ step: 'media', uploads: [{}, {}, {}] });
 
@@ -116,6 +147,28 @@ describe('location', () => {
     expect(await screen.findByRole('button', { name: 'District: Al Narjis' })).toBeOnTheScreen();
   });
 
+  it('fills in the district of a pin placed offline once the connection returns', async () => {
+    mockRoute('GET /geo/resolve', { cityId: 'riyadh', districtId: 'riyadh-al-narjis' });
+    onlineManager.setOnline(false);
+    await renderDraft({ step: 'location', values: { cityId: null, districtId: null } });
+
+    await act(async () => onlineManager.setOnline(true));
+
+    expect(await screen.findByRole('button', { name: 'District: Al Narjis' })).toBeOnTheScreen();
+  });
+
+  it('stops waiting for a slow lookup once the user chooses the district', async () => {
+    mockRoute('GET /geo/resolve', () => new Promise(() => {}));
+    await renderDraft({ step: 'location' });
+    await moveFakeMap({ lat: 24.86, lng: 46.66 });
+    await screen.findByRole('button', { name: 'Next', disabled: true });
+
+    await pressByRole('button', 'District: Finding…');
+    await pressByRole('radio', 'Al Narjis');
+
+    expect(await screen.findByRole('button', { name: 'Next', disabled: false })).toBeOnTheScreen();
+  });
+
   it('blocks the next step for a pin outside every enabled city', async () => {
     mockRoute('GET /geo/resolve', buildErrorResponse(422, 'area_not_covered'));
     await renderDraft({ step: 'location' });
@@ -135,5 +188,29 @@ describe('location', () => {
 
     expect(getFakeMapProps().camera.center.lng).toBeCloseTo(47.3);
     expect(getDraftValues()).toMatchObject({ cityId: 'al-kharj', districtId: null, pin: null });
+  });
+});
+
+describe('calls for an account without a phone', () => {
+  const user = buildUser({ phone: null });
+
+  async function submitCallsOption() {
+    await renderDraft({ step: 'contact', user });
+    await pressByRole('radio', 'Calls and messages');
+    await pressByRole('button', 'Next');
+  }
+
+  it('asks for a number before Review', async () => {
+    await submitCallsOption();
+
+    expect(screen.getByText(/Add a mobile number to take calls/)).toBeOnTheScreen();
+  });
+
+  it('clears the error once the account has a number', async () => {
+    await submitCallsOption();
+
+    await act(async () => replaceStoredUser({ ...user, phone: '+966501234567' }));
+
+    expect(screen.queryByText(/Add a mobile number to take calls/)).toBeNull();
   });
 });

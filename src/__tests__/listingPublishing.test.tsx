@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { useDraftStore } from '@/store/useDraftStore';
 import { useToastStore } from '@/store/useToastStore';
@@ -39,6 +40,42 @@ describe('publishing', () => {
     await pressByRole('button', 'Publish');
 
     expect(useDraftStore.getState().drafts).toEqual([]);
+  });
+
+  it('shows the listing in My listings at once, whichever filter was selected', async () => {
+    await renderDraft({ path: '/my-listings' });
+    await pressByRole('radio', 'Drafts (1)');
+    await pressByRole('button', 'Continue');
+    mockRoute('GET /me/listings', () => new Promise(() => {}));
+
+    await pressByRole('button', 'Publish');
+
+    expect(await screen.findByRole('link', { name: /850,000, Processing$/ })).toBeOnTheScreen();
+  });
+
+  it('does not offer to discard the draft during the request', async () => {
+    await renderDraft();
+    api.createListing.mockReturnValue(new Promise(() => {}));
+    await pressByRole('button', 'Publish');
+
+    await act(async () => router.back());
+
+    expect(
+      await screen.findByRole('button', { name: 'Discard', disabled: true }),
+    ).toBeOnTheScreen();
+  });
+
+  it('reports a refusal that arrives after the form has closed', async () => {
+    let sendResponse;
+    await renderDraft();
+    api.createListing.mockReturnValue(new Promise((resolve) => (sendResponse = resolve)));
+    await pressByRole('button', 'Publish');
+    await act(async () => router.back());
+    await pressByRole('button', 'Keep draft');
+
+    await act(async () => sendResponse(buildErrorResponse(422, 'area_not_covered')));
+
+    expect(await screen.findByText(/Its draft is in My listings/)).toBeOnTheScreen();
   });
 
   it('repeats the same listing id when pressed again', async () => {
@@ -104,6 +141,18 @@ describe('editing', () => {
     expect(getBodies(updateListing)).toEqual([
       { priceSar: 1_900_000, expectedUpdatedAt: listing.updatedAt },
     ]);
+  });
+
+  it('includes a change made after a failure in the Retry', async () => {
+    const updateListing = mockRoute(`PATCH /listings/${listing.id}`, listing);
+    updateListing.mockReturnValueOnce(buildErrorResponse(500, 'server_error'));
+    await savePrice();
+    await advanceTime(0);
+    fireEvent.changeText(screen.getByLabelText('Sale price'), '1,800,000');
+
+    await pressByRole('button', 'Retry');
+
+    expect(getBodies(updateListing)[1]).toMatchObject({ priceSar: 1_800_000 });
   });
 
   it('saves over a newer version only after a confirmation', async () => {

@@ -2,6 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildListing, buildUser } from '@/testing/builders';
 import { buildErrorResponse, mockRoute } from '@/testing/fakeApi';
+import { pressByRole } from '@/testing/pressByRole';
 import { renderApp } from '@/testing/renderApp';
 
 const STATS = {
@@ -18,7 +19,7 @@ async function renderStats(response = STATS, settings = {}) {
   const listing = buildListing();
   mockRoute(`GET /listings/${listing.id}`, listing);
   mockRoute(`GET /listings/${listing.id}/stats`, response);
-  await renderApp(`/listings/${listing.id}/stats`, { user: buildUser(), settings });
+  return renderApp(`/listings/${listing.id}/stats`, { user: buildUser(), settings });
 }
 
 it.each(['Total views: 2,000', 'Total likes: 50', 'Views, past week: 189', 'Like rate: 2.5%'])(
@@ -47,6 +48,14 @@ it('explains likes instead of drawing an empty chart', async () => {
 
   expect(await screen.findByText('No likes in the last 30 days')).toBeOnTheScreen();
   expect(screen.queryByRole('slider', { name: 'Daily likes' })).toBeNull();
+});
+
+it('shares the listing', async () => {
+  const { adapters } = await renderStats();
+
+  await pressByRole('button', 'Share');
+
+  expect(adapters.shareSheet.shareMessage).toHaveBeenCalledWith(expect.stringContaining('/l/'));
 });
 
 it('uses Arabic plurals and the chosen digits', async () => {

@@ -26,6 +26,10 @@ async function renderMyListings(...listings) {
   return listHandler;
 }
 
+function saveEmptyDraft() {
+  saveDraft({ userId: user.id, listingId: 'draft', values: EMPTY_FORM_VALUES, editBaseline: null });
+}
+
 it('asks a guest to sign in', async () => {
   await renderApp('/my-listings');
 
@@ -39,11 +43,19 @@ it('offers to add a property when there are no listings', async () => {
 });
 
 it('lists a draft instead of the empty state', async () => {
-  saveDraft({ userId: user.id, listingId: 'draft', values: EMPTY_FORM_VALUES, editBaseline: null });
+  saveEmptyDraft();
   await renderMyListings();
 
   expect(await screen.findByText('Draft')).toBeOnTheScreen();
   expect(screen.queryByText('No listings yet')).toBeNull();
+});
+
+it('lists a draft while offline with no cached listings', async () => {
+  saveEmptyDraft();
+  onlineManager.setOnline(false);
+  await renderMyListings();
+
+  expect(await screen.findByText('Draft')).toBeOnTheScreen();
 });
 
 it('offers Retry instead of the empty state when the list fails to load', async () => {
@@ -110,6 +122,16 @@ it('asks for an edit when a field rule blocks Resume', async () => {
   await pressByRole('button', 'Resume');
 
   expect(await screen.findByText(/before you resume it/)).toBeOnTheScreen();
+});
+
+it('removes the card when Pause finds the listing deleted', async () => {
+  const listing = buildListing();
+  mockRoute(`PATCH /listings/${listing.id}`, buildErrorResponse(404, 'not_found'));
+  await renderMyListings(listing);
+
+  await pressByRole('button', 'Pause');
+
+  expect(await screen.findByText('No listings yet')).toBeOnTheScreen();
 });
 
 it('sends no Pause request while offline', async () => {

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { MAX_CHUNK_BYTES } from '@/lib/uploads/transferUpload';
-import { buildErrorResponse, NETWORK_FAILURE } from '@/testing/fakeApi';
+import { buildErrorResponse, mockRoute, NETWORK_FAILURE } from '@/testing/fakeApi';
 import { mockMediaApi } from '@/testing/fakeMediaApi';
 import { renderDraft } from '@/testing/listingForm';
 import { pressByRole } from '@/testing/pressByRole';
@@ -87,6 +87,25 @@ it('keeps the screen awake only while bytes are being sent', async () => {
   await advanceTime(POLL_AND_RETRY_MS);
 
   expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+});
+
+it('sends no status request while the previous one is in flight', async () => {
+  const { photoIds } = await renderDraft({ step: 'media' });
+  await advanceTime(0);
+  const fetchMedia = mockRoute(`GET /media/${photoIds[0]}`, () => new Promise(() => {}));
+
+  await advanceTime(4 * POLL_AND_RETRY_MS);
+
+  expect(fetchMedia).toHaveBeenCalledTimes(1);
+});
+
+it('warns that signing out pauses the uploads', async () => {
+  api.onChunk.mockReturnValue(new Promise(() => {}));
+  await renderDraft({ path: '/profile' });
+
+  await pressByRole('button', 'Sign out');
+
+  expect(screen.getByText(/files are still uploading/)).toBeOnTheScreen();
 });
 
 it("does not send another account's upload", async () => {

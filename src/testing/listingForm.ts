@@ -31,8 +31,8 @@ export async function renderDraft({
   values = {},
   uploads = [{}],
   path = undefined,
+  user = buildUser(),
 } = {}) {
-  const user = buildUser();
   const key = { userId: user.id, listingId: crypto.randomUUID() };
   const files = createFakeFileAdapter();
   const storedUploads = uploads.map((overrides) => buildUpload({ ...key, ...overrides }));

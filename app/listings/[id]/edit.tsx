@@ -10,7 +10,7 @@ export default function EditListingScreen() {
   const { t } = useTranslation();
   const user = useSignedInUser();
   const { id, step } = useLocalSearchParams<{ id: string; step?: string }>();
-  const initialStep = FORM_STEPS.find((name) => name === step) ?? 'basics';
+  const initialStep = FORM_STEPS.find((name) => name === step);
 
   if (!user) return <GuestScreen title={t('listingForm.editTitle')} />;
   return <EditListingForm userId={user.id} listingId={id} initialStep={initialStep} />;

@@ -3,6 +3,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useTranslation } from 'react-i18next';
 
 import { ListingStats } from '@/components/stats/ListingStats';
+import { ShareListingButton } from '@/components/stats/ShareListingButton';
 import { Screen } from '@/components/ui/Screen';
 import { SignInGate } from '@/components/ui/SignInGate';
 
@@ -11,7 +12,11 @@ export default function ListingStatsScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
 
   return (
-    <Screen variant="navy" title={t('listing.actions.stats')}>
+    <Screen
+      variant="navy"
+      title={t('listing.actions.stats')}
+      actions={<ShareListingButton listingId={id} />}
+    >
       <SignInGate
         icon={ChartColumn}
         title={t('myListings.guest.title')}

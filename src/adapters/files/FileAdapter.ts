@@ -5,6 +5,7 @@ export interface PickedMedia {
   uri: string;
   mimeType?: string;
   durationSeconds: number | null;
+  /** Both are 0 for a file that this device cannot decode. */
   width: number;
   height: number;
 }

@@ -21,8 +21,9 @@ export function createMediaPicker(durationUnitsPerSecond: number): FileAdapter['
     return (assets ?? []).map(({ uri, mimeType, width, height, duration }) => ({
       uri,
       mimeType,
-      width,
-      height,
+      // Android reports -1 for a format that only the server can decode, such as HEIC before 9.
+      width: Math.max(width, 0),
+      height: Math.max(height, 0),
       durationSeconds:
         duration && Number.isFinite(duration) ? duration / durationUnitsPerSecond : null,
     }));

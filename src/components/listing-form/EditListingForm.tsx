@@ -22,7 +22,8 @@ const SKELETON = (
 interface EditListingFormProps {
   userId: string;
   listingId: string;
-  initialStep: FormStep;
+  /** Overrides the step at which a stored draft was left. */
+  initialStep?: FormStep;
 }
 
 export function EditListingForm({ userId, listingId, initialStep }: EditListingFormProps) {
@@ -40,13 +41,14 @@ export function EditListingForm({ userId, listingId, initialStep }: EditListingF
       userId,
       listingId,
       values: editBaseline.values,
-      step: initialStep,
+      step: 'basics' as const,
       editBaseline,
     });
 
   if (draft && !hasErrorStatus(query.error, 404)) {
     const serverMedia = listing?.media ?? draft.editBaseline?.media;
-    return <ListingForm initialDraft={draft} serverMedia={serverMedia} />;
+    const step = initialStep ?? draft.step;
+    return <ListingForm initialDraft={{ ...draft, step }} serverMedia={serverMedia} />;
   }
   return (
     <Screen variant="navy" title={t('listingForm.editTitle')}>

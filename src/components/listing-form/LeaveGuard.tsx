@@ -8,8 +8,14 @@ import { useBlockedNavigation } from '@/hooks/useBlockedNavigation';
 import { discardDraft } from '@/lib/listing-form/localListingData';
 import { type DraftKey, isSameDraft, useDraftStore } from '@/store/useDraftStore';
 
+interface LeaveGuardProps {
+  draftKey: DraftKey;
+  /** Discarding during a save would delete the files that the saved listing is waiting for. */
+  isSaving: boolean;
+}
+
 /** Asks whether to keep the draft when a button, a gesture or a link would close the form. */
-export function LeaveGuard({ draftKey }: { draftKey: DraftKey }) {
+export function LeaveGuard({ draftKey, isSaving }: LeaveGuardProps) {
   const { t } = useTranslation();
   const hasDraft = useDraftStore(({ drafts }) =>
     drafts.some((draft) => isSameDraft(draft, draftKey)),
@@ -26,6 +32,7 @@ export function LeaveGuard({ draftKey }: { draftKey: DraftKey }) {
         <Button
           variant="dangerTint"
           label={t('listingForm.draft.discard')}
+          disabled={isSaving}
           onPress={() => {
             resumeNavigation();
             discardDraft(draftKey);

@@ -2,10 +2,13 @@ import { router } from 'expo-router';
 import { type ComponentType, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Screen } from '@/components/ui/Screen';
 import { useListingForm } from '@/hooks/listing-form/useListingForm';
+import { useIsAddingMedia } from '@/hooks/listing-form/useMediaPicker';
+import { useIsResolvingPinArea } from '@/hooks/listing-form/usePinArea';
 import { useSaveListing } from '@/hooks/listing-form/useSaveListing';
 import { useSuccessEffect } from '@/hooks/useSuccessEffect';
 import { FORM_STEPS, type FormStep } from '@/lib/listing-form/steps';
@@ -34,6 +37,9 @@ const STEP_COMPONENTS: Record<FormStep, ComponentType<StepProps>> = {
   review: ReviewStep,
 };
 
+/** A change made during a save would be deleted with the draft, so the step takes no touches. */
+const styles = StyleSheet.create({ readOnly: { pointerEvents: 'box-only' } });
+
 interface ListingFormProps {
   /** Read once, when the form opens. */
   initialDraft: DraftContent;
@@ -48,10 +54,13 @@ export function ListingForm({ initialDraft, serverMedia = [] }: ListingFormProps
   const { form, step, goToStep } = controller;
   const isEditing = draft.editBaseline !== null;
   const Step = STEP_COMPONENTS[step];
+  const isAddingMedia = useIsAddingMedia(draft.listingId);
+  const isResolvingPinArea = useIsResolvingPinArea();
+  const isBusy = saver.isSaving || isAddingMedia || isResolvingPinArea;
 
   useSuccessEffect({ data: saver.savedListing }, () => {
     if (isEditing) navigateBack();
-    else router.dismissTo('/my-listings');
+    else router.dismissTo(`/my-listings?publishedId=${draft.listingId}`);
   });
 
   const saveButton = (
@@ -59,7 +68,8 @@ export function ListingForm({ initialDraft, serverMedia = [] }: ListingFormProps
       variant="gold"
       size="small"
       label={t('common.save')}
-      isLoading={saver.isSaving}
+      isLoading={isBusy}
+      className="me-1"
       onPress={() => saver.submitForm()}
     />
   );
@@ -75,18 +85,29 @@ export function ListingForm({ initialDraft, serverMedia = [] }: ListingFormProps
           total: FORM_STEPS.length,
         })}
         actions={isEditing && step !== 'review' && saveButton}
-        headerContent={<StepIndicator currentStep={step} onSelect={goToStep} />}
+        headerContent={
+          <StepIndicator currentStep={step} disabled={saver.isSaving} onSelect={goToStep} />
+        }
       >
-        <Step
-          userId={draft.userId}
-          listingId={draft.listingId}
-          serverMedia={serverMedia}
-          isEditing={isEditing}
-          goToStep={goToStep}
-          actions={<StepActions controller={controller} saver={saver} isEditing={isEditing} />}
-        />
+        <View className="flex-1" style={saver.isSaving && styles.readOnly}>
+          <Step
+            userId={draft.userId}
+            listingId={draft.listingId}
+            serverMedia={serverMedia}
+            isEditing={isEditing}
+            goToStep={goToStep}
+            actions={
+              <StepActions
+                controller={controller}
+                saver={saver}
+                isEditing={isEditing}
+                isBusy={isBusy}
+              />
+            }
+          />
+        </View>
       </Screen>
-      <LeaveGuard draftKey={draft} />
+      <LeaveGuard draftKey={draft} isSaving={saver.isSaving} />
       <ConflictSheet saver={saver} />
     </FormProvider>
   );

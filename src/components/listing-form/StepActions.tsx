@@ -12,12 +12,14 @@ interface StepActionsProps {
   controller: ListingFormController;
   saver: ListingSaver;
   isEditing: boolean;
+  isBusy: boolean;
 }
 
 export function StepActions({
   controller: { step, goToStep },
   saver,
   isEditing,
+  isBusy,
 }: StepActionsProps) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
@@ -25,7 +27,7 @@ export function StepActions({
   const nextStep = FORM_STEPS[FORM_STEPS.indexOf(step) + 1];
 
   function goToPreviousStep(): void {
-    if (previousStep) void goToStep(previousStep);
+    if (previousStep && !saver.isSaving) void goToStep(previousStep);
   }
   useHardwareBack(goToPreviousStep, isFocused && previousStep !== undefined);
 
@@ -35,17 +37,23 @@ export function StepActions({
         <Button
           variant="outline"
           label={t('listingForm.previousStep')}
+          disabled={saver.isSaving}
           className="min-w-28"
           onPress={goToPreviousStep}
         />
       )}
       {nextStep ? (
-        <Button label={t('common.next')} className="flex-1" onPress={() => goToStep(nextStep)} />
+        <Button
+          label={t('common.next')}
+          isLoading={isBusy}
+          className="flex-1"
+          onPress={() => goToStep(nextStep)}
+        />
       ) : (
         <OnlineButton
           variant="gold"
           label={t(isEditing ? 'listingForm.review.saveChanges' : 'listingForm.review.publish')}
-          isLoading={saver.isSaving}
+          isLoading={isBusy}
           className="flex-1"
           onPress={() => saver.submitForm()}
         />

@@ -12,10 +12,11 @@ const CIRCLE_CLASSES = { done: 'bg-white', current: 'bg-gold', upcoming: 'bg-whi
 
 interface StepIndicatorProps {
   currentStep: FormStep;
+  disabled: boolean;
   onSelect: (step: FormStep) => void;
 }
 
-export function StepIndicator({ currentStep, onSelect }: StepIndicatorProps) {
+export function StepIndicator({ currentStep, disabled, onSelect }: StepIndicatorProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const currentIndex = FORM_STEPS.indexOf(currentStep);
@@ -39,6 +40,7 @@ export function StepIndicator({ currentStep, onSelect }: StepIndicatorProps) {
             role="tab"
             aria-label={t(`listingForm.steps.${step}`)}
             aria-selected={isCurrent}
+            disabled={disabled}
             className="min-h-11 flex-1 gap-1 active:opacity-70"
             onPress={() => onSelect(step)}
           >

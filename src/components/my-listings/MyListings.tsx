@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { DraftCard } from '@/components/listing-form/DraftCard';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -18,13 +17,12 @@ export function MyListings() {
 
   function renderList() {
     if (filter === 'draft') return hasDrafts ? <ScrollBody>{draftCards}</ScrollBody> : emptyState;
-    const showsDrafts = filter === 'all' && hasDrafts;
     return (
       <OwnedListingList
         key={filter}
         status={filter === 'all' ? undefined : filter}
-        header={showsDrafts ? <View className="gap-3 pb-3">{draftCards}</View> : null}
-        emptyState={showsDrafts ? null : emptyState}
+        draftCards={filter === 'all' ? draftCards : []}
+        emptyState={emptyState}
       />
     );
   }

@@ -3,11 +3,13 @@ import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
+import { useSignedInUser } from '@/hooks/useSignedInUser';
 import {
   type FormFieldName,
   type ListingFields,
   listingFormSchema,
   type ListingFormValues,
+  messagesOnlyFormSchema,
 } from '@/lib/listing-form/schema';
 import { FORM_STEPS, type FormStep, getFieldsBefore, STEP_FIELDS } from '@/lib/listing-form/steps';
 import { EMPTY_FORM_VALUES, getChangedEntries } from '@/lib/listing-form/values';
@@ -31,9 +33,10 @@ function synchronizeDraft(draft: DraftContent): void {
 /** The values and the current step of the listing form. Every change is saved as a draft. */
 export function useListingForm(initialDraft: DraftContent): ListingFormController {
   const [step, setStep] = useState(initialDraft.step);
+  const phone = useSignedInUser()?.phone;
   const form = useForm({
     defaultValues: initialDraft.values,
-    resolver: zodResolver(listingFormSchema),
+    resolver: zodResolver(phone ? listingFormSchema : messagesOnlyFormSchema),
     mode: 'onBlur',
   });
 
@@ -50,6 +53,10 @@ export function useListingForm(initialDraft: DraftContent): ListingFormControlle
       }),
     [form, initialDraft, step],
   );
+
+  useEffect(() => {
+    if (phone) form.clearErrors('showPhone');
+  }, [form, phone]);
 
   function showStep(nextStep: FormStep): void {
     Keyboard.dismiss();

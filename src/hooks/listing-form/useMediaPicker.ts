@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/adapters/AdaptersContext';
@@ -12,6 +12,15 @@ export interface MediaPicker {
   isPicking: boolean;
   /** Why a file of the last selection was not added. */
   refusalMessage: string | undefined;
+}
+
+function buildPickerKey(listingId: string): string[] {
+  return ['mediaPicker', listingId];
+}
+
+/** The system's picker closes before it has downloaded and copied the chosen files. */
+export function useIsAddingMedia(listingId: string): boolean {
+  return useIsMutating({ mutationKey: buildPickerKey(listingId) }) > 0;
 }
 
 /** Picks files and starts their uploads. A refused file does not keep the others out. */
@@ -36,6 +45,7 @@ export function useMediaPicker(
   }
 
   const { mutate, isPending, isError, data } = useMutation({
+    mutationKey: buildPickerKey(target.listingId),
     mutationFn: addPickedMedia,
     meta: { isErrorHandled: () => true },
   });

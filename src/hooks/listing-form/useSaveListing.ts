@@ -1,11 +1,14 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import * as Haptics from 'expo-haptics';
+import { useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { useAdapters } from '@/adapters/AdaptersContext';
 import { hasErrorStatus } from '@/lib/apiError';
+import { showErrorToast } from '@/lib/errorMessages';
 import { updateCachedListing } from '@/lib/listing/listingCache';
+import { prependOwnedListing } from '@/lib/listing/ownedListingCache';
 import { discardDraft } from '@/lib/listing-form/localListingData';
 import { saveListing } from '@/lib/listing-form/saveListing';
 import type { ListingFields } from '@/lib/listing-form/schema';
@@ -40,18 +43,30 @@ export function useSaveListing(
   const { t } = useTranslation();
   const { pushGateway } = useAdapters();
   const queryClient = useQueryClient();
+  const navigation = useNavigation();
   const mutation = useMutation({
     mutationFn: saveListing,
     onSuccess: handleSaved,
-    onError: (error) => showFieldErrors(getServerFieldErrors(error)),
+    onError: handleFailure,
     onSettled: () => void queryClient.invalidateQueries({ queryKey: ['listings'] }),
-    meta: {
-      isErrorHandled: (error) => isEditConflict(error) || getServerFieldErrors(error).length > 0,
-    },
+    // The default Retry would resend the fields of the failed request, and lose later changes.
+    meta: { isErrorHandled: () => true },
   });
+
+  function handleFailure(error: Error): void {
+    const fieldErrors = getServerFieldErrors(error);
+    if (!navigation.isFocused()) {
+      showToast({ message: t('listingForm.review.keptAsDraft'), tone: 'error' });
+    } else if (fieldErrors.length > 0) {
+      showFieldErrors(fieldErrors);
+    } else if (!isEditConflict(error)) {
+      showErrorToast(error, () => navigation.isFocused() && submitForm());
+    }
+  }
 
   function handleSaved(listing: Listing): void {
     updateCachedListing(listingId, (cachedListing) => ({ ...cachedListing, ...listing }));
+    if (!editBaseline) prependOwnedListing(listing);
     applySavedListing(listing);
     discardDraft(draft);
 
@@ -80,15 +95,17 @@ export function useSaveListing(
     }
   }
 
+  function submitForm(options?: { ignoresConflict: boolean }): void {
+    const handleValidFields = (fields: ListingFields) =>
+      saveFields(fields, options?.ignoresConflict);
+    void form.handleSubmit(handleValidFields, showFirstInvalidStep)();
+  }
+
   return {
     isSaving: mutation.isPending,
     savedListing: mutation.data,
     hasConflict: isEditConflict(mutation.error),
-    submitForm: (options) =>
-      void form.handleSubmit(
-        (fields) => saveFields(fields, options?.ignoresConflict),
-        showFirstInvalidStep,
-      )(),
+    submitForm,
     dismissConflict: mutation.reset,
   };
 }

@@ -54,10 +54,18 @@ function useScreenWakeLock(isActive: boolean): void {
 }
 
 function useStatusPolling(uploads: Upload[]): void {
+  const queryClient = useQueryClient();
   const hasUploads = uploads.length > 0;
   const isProcessing = uploads.some(({ status }) => status === 'processing');
   const refreshUploads = useEffectEvent((statuses: Upload['status'][]) => {
-    uploads.filter(({ status }) => statuses.includes(status)).forEach(refreshUpload);
+    for (const upload of uploads.filter(({ status }) => statuses.includes(status))) {
+      // prefetchQuery joins a request in flight, so polls do not accumulate on a slow connection.
+      void queryClient.prefetchQuery({
+        queryKey: ['uploadStatus', upload.id],
+        queryFn: () => refreshUpload(upload).then(() => null),
+        staleTime: 0,
+      });
+    }
   });
 
   // Media can expire or be deleted while the app is closed or offline.

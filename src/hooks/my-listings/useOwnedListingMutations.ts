@@ -15,6 +15,11 @@ function isRuleViolation(error: unknown): boolean {
   return error instanceof ApiError && error.code === 'validation_error';
 }
 
+function applyDeletion(listing: Listing): void {
+  applyStatusChange({ ...listing, status: 'removed' }, listing.status);
+  deleteLocalListingData(listing.id);
+}
+
 export function useToggleListingPause(): UseMutationResult<Listing, Error, Listing> {
   const { t } = useTranslation();
 
@@ -26,11 +31,12 @@ export function useToggleListingPause(): UseMutationResult<Listing, Error, Listi
       const message = t(listing.status === 'paused' ? 'myListings.paused' : 'myListings.resumed');
       showToast({ message, tone: 'success' });
     },
-    onError: (error, { id }) => {
+    onError: (error, listing) => {
+      if (hasErrorStatus(error, 404)) applyDeletion(listing);
       if (!isRuleViolation(error)) return;
       const action = {
         label: t('common.edit'),
-        onPress: () => router.navigate(`/listings/${id}/edit`),
+        onPress: () => router.navigate(`/listings/${listing.id}/edit`),
       };
       showToast({ message: t('myListings.resumeNeedsEdit'), tone: 'error', action });
     },
@@ -48,8 +54,7 @@ export function useDeleteListing(): UseMutationResult<void, Error, Listing> {
         if (!hasErrorStatus(error, 404)) throw error;
       }),
     onSuccess: (_result, listing) => {
-      applyStatusChange({ ...listing, status: 'removed' }, listing.status);
-      deleteLocalListingData(listing.id);
+      applyDeletion(listing);
       showToast({ message: t('myListings.deleted'), tone: 'success' });
     },
   });

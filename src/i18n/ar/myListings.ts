@@ -7,7 +7,7 @@ export const myListings: ArabicTexts<typeof english> = {
   showAll: 'عرض كل الإعلانات',
   pause: 'إيقاف',
   resume: 'استئناف',
-  paused: 'تم إيقاف الإعلان مؤقتاً، ولن يفتحه غيرك.',
+  paused: 'تم إيقاف الإعلان مؤقتاً، ولن يراه غيرك.',
   resumed: 'تم استئناف الإعلان',
   resumeNeedsEdit: 'أكمل بيانات الإعلان قبل استئنافه.',
   deleted: 'تم حذف الإعلان',

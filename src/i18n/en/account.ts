@@ -72,6 +72,8 @@ export const account = {
     title: 'Sign out of Laqta?',
     message:
       'This phone will stop receiving your notifications. Your favourites, listings and messages stay in your account.',
+    unfinishedUploads:
+      'Some of your files are still uploading. They will wait until you sign in on this phone again.',
     confirm: 'Yes, sign out',
   },
   deletion: {

@@ -119,6 +119,11 @@ export const listingFormSchema = independentFields
   .and(mediaFields)
   .and(pinFields);
 
+/** For an account that has no phone to take calls on. */
+export const messagesOnlyFormSchema = listingFormSchema.and(
+  z.object({ showPhone: z.boolean().refine((showPhone): boolean => !showPhone, 'phoneRequired') }),
+);
+
 export type ListingFormValues = z.input<typeof listingFormSchema>;
 export type ListingFields = z.output<typeof listingFormSchema>;
 export type FormFieldName = keyof ListingFormValues;

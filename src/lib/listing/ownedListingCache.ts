@@ -5,6 +5,8 @@ import type { Listing, Page } from '@/types/api';
 
 import { updateCachedListing } from './listingCache';
 
+type ListingPages = InfiniteData<Page<Listing>>;
+
 export const OWNED_LISTINGS_KEY = ['listings', 'owned'];
 export const OWNER_TOTALS_KEY = ['listings', 'ownerTotals'];
 
@@ -12,18 +14,36 @@ export function buildOwnedListingsKey(status: Listing['status'] | undefined): un
   return [...OWNED_LISTINGS_KEY, status];
 }
 
-function removeFromOwnedList(listingId: string, status: Listing['status'] | undefined): void {
-  queryClient.setQueryData<InfiniteData<Page<Listing>>>(
+function excludeListing(listings: Listing[], excludedListing: Listing): Listing[] {
+  return listings.filter(({ id }) => id !== excludedListing.id);
+}
+
+function updateOwnedPages(
+  status: Listing['status'] | undefined,
+  updateResults: (results: Listing[]) => Listing[],
+): void {
+  queryClient.setQueryData<ListingPages>(
     buildOwnedListingsKey(status),
     (data) =>
       data && {
         ...data,
-        pages: data.pages.map((page) => ({
-          ...page,
-          results: page.results.filter(({ id }) => id !== listingId),
-        })),
+        pages: data.pages.map((page) => ({ ...page, results: updateResults(page.results) })),
       },
   );
+}
+
+/** A refetch requests each cached page in turn, and shows nothing new until the last arrives. */
+export function dropLaterOwnedPages(status?: Listing['status']): void {
+  queryClient.setQueryData<ListingPages>(
+    buildOwnedListingsKey(status),
+    (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
+  );
+}
+
+/** Shows a listing that was just published without waiting for the list to be fetched again. */
+export function prependOwnedListing(listing: Listing): void {
+  dropLaterOwnedPages();
+  updateOwnedPages(undefined, (results) => [listing, ...excludeListing(results, listing)]);
 }
 
 /**
@@ -36,8 +56,9 @@ export function applyStatusChange(listing: Listing, previousStatus: Listing['sta
     predicate: (query) => query.state.data !== undefined,
   });
   updateCachedListing(listing.id, () => listing);
-  removeFromOwnedList(listing.id, previousStatus);
-  if (listing.status === 'removed') removeFromOwnedList(listing.id, undefined);
+  const removeListing = (results: Listing[]): Listing[] => excludeListing(results, listing);
+  updateOwnedPages(previousStatus, removeListing);
+  if (listing.status === 'removed') updateOwnedPages(undefined, removeListing);
 
   void queryClient.invalidateQueries({ queryKey: OWNED_LISTINGS_KEY, refetchType: 'none' });
   void queryClient.invalidateQueries({

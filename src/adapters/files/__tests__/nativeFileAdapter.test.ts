@@ -57,6 +57,12 @@ it('reports the duration of a picked video in seconds', async () => {
   expect(await files.pickMedia('video', 1)).toMatchObject([{ durationSeconds: 61.5 }]);
 });
 
+it('reports a size of 0 for a photo that Android cannot decode', async () => {
+  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'a.heic', width: -1, height: -1 }] });
+
+  expect(await files.pickMedia('photo', 1)).toMatchObject([{ width: 0, height: 0 }]);
+});
+
 it('reports a cancelled picker as an empty selection', async () => {
   launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 

@@ -5,6 +5,7 @@ interface IntegerFieldProps {
   name: 'priceSar' | 'areaM2';
   label: string;
   unit: string;
+  hint?: string;
 }
 
 export function IntegerField({ name, ...props }: IntegerFieldProps) {

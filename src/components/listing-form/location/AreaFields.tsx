@@ -7,6 +7,7 @@ import { SearchableOptions } from '@/components/search/SearchableOptions';
 import { FieldError } from '@/components/ui/FieldError';
 import { Sheet } from '@/components/ui/Sheet';
 import { useListingField } from '@/hooks/listing-form/useListingField';
+import { useIsResolvingPinArea } from '@/hooks/listing-form/usePinArea';
 import type { PinPlacement } from '@/hooks/listing-form/usePinPlacement';
 import { useCities, useDistricts } from '@/hooks/useCities';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -24,7 +25,8 @@ export function AreaFields({ placement }: { placement: PinPlacement }) {
   const districtsQuery = useDistricts(cityId.value);
   const city = useCities().data?.find(({ id }) => id === cityId.value);
   const district = districtsQuery.data?.find(({ id }) => id === districtId.value);
-  const placeholder = t(`listingForm.location.${placement.isResolving ? 'resolving' : 'choose'}`);
+  const isResolving = useIsResolvingPinArea();
+  const placeholder = t(`listingForm.location.${isResolving ? 'resolving' : 'choose'}`);
   const closeSheet = (): void => setOpenSheet(null);
 
   return (

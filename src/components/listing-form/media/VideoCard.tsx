@@ -1,9 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash';
 import Video from 'lucide-react-native/icons/video';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FieldError } from '@/components/ui/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -54,6 +56,7 @@ export function VideoCard({
 function VideoRow({ video, onRemove }: { video: MediaItem; onRemove: () => void }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const megabytes = Math.ceil(video.sizeBytes / BYTES_PER_MEGABYTE);
   const size = t('listingForm.media.size', { megabytes });
 
@@ -72,7 +75,15 @@ function VideoRow({ video, onRemove }: { video: MediaItem; onRemove: () => void 
         variant="danger"
         icon={Trash}
         label={t('listingForm.media.removeVideo')}
-        onPress={onRemove}
+        onPress={() => setIsConfirmingRemoval(true)}
+      />
+      <ConfirmSheet
+        isOpen={isConfirmingRemoval}
+        title={t('listingForm.media.removeVideoTitle')}
+        message={t('listingForm.media.removeVideoMessage')}
+        confirmLabel={t('common.remove')}
+        onConfirm={onRemove}
+        onClose={() => setIsConfirmingRemoval(false)}
       />
     </View>
   );

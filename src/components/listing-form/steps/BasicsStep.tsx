@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useDrafts } from '@/hooks/listing-form/useDrafts';
 import { useListingField } from '@/hooks/listing-form/useListingField';
 
-import { IntegerField } from '../fields/IntegerField';
+import { PriceField } from '../fields/PriceField';
 import { TypeTiles } from '../fields/TypeTiles';
 import { ResumeDraftRow } from '../ResumeDraftRow';
 import type { StepProps } from './StepProps';
@@ -56,11 +56,7 @@ export function BasicsStep({ listingId, isEditing, actions }: StepProps) {
             />
           </View>
         )}
-        <IntegerField
-          name="priceSar"
-          label={t(`listingForm.basics.${isRent ? rentPeriod.value : 'sale'}Price`)}
-          unit={t('listing.units.sar')}
-        />
+        <PriceField rentPeriod={isRent ? rentPeriod.value : null} />
       </Card>
     </ScrollBody>
   );

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -39,8 +40,8 @@ export function ContactStep({ actions }: StepProps) {
             onPress={() => showPhone.onChange(false)}
           />
         </View>
-        <PhoneNotice isPhoneShown={showPhone.value} />
         <FieldError message={showPhone.error} />
+        <PhoneNotice isPhoneShown={showPhone.value} />
       </Card>
       <Card title={t('listingForm.contact.licenseTitle')}>
         <TextField
@@ -67,6 +68,7 @@ function PhoneNotice({ isPhoneShown }: { isPhoneShown: boolean }) {
       <Button
         variant="secondary"
         size="medium"
+        icon={Smartphone}
         label={t('listingForm.contact.addPhone')}
         onPress={() => router.navigate('/account/phone')}
       />
