@@ -38,11 +38,8 @@ export default function PhoneScreen() {
     <AccountFormLayout
       icon={Smartphone}
       title={t(user.phone ? 'account.phone.changeTitle' : 'account.phone.addTitle')}
-      hint={
-        user.phone
-          ? t('account.phone.changeHint', { phone: formatPhone(user.phone) })
-          : t('account.phone.addHint')
-      }
+      hint={t(user.phone ? 'account.phone.changeHint' : 'account.phone.addHint')}
+      identifier={user.phone ? formatPhone(user.phone) : undefined}
     >
       <IdentifierCard isPhoneOnly form={form} />
     </AccountFormLayout>

@@ -133,6 +133,15 @@ describe('editing', () => {
     await pressByRole('button', 'Save');
   }
 
+  it('opens from Details, whose copy of the listing is still fresh', async () => {
+    mockRoute(`GET /listings/${listing.id}`, listing);
+    await renderApp(`/listings/${listing.id}`, { user });
+
+    await pressByRole('button', 'Edit');
+
+    expect(await screen.findByLabelText('Sale price')).toBeOnTheScreen();
+  });
+
   it('sends only the changed fields, with the version that it started from', async () => {
     const updateListing = mockRoute(`PATCH /listings/${listing.id}`, listing);
 

@@ -17,6 +17,8 @@ const KEYBOARD_OFFSET = 140;
 interface AccountFormLayoutProps extends PropsWithChildren {
   title: string;
   hint: string;
+  /** The phone number or email address that `hint` introduces. */
+  identifier?: string;
   /** Replaces the brand mark. */
   icon?: LucideIcon;
   headerAction?: ReactNode;
@@ -26,6 +28,7 @@ interface AccountFormLayoutProps extends PropsWithChildren {
 export function AccountFormLayout({
   title,
   hint,
+  identifier,
   icon,
   headerAction,
   onBack,
@@ -53,6 +56,11 @@ export function AccountFormLayout({
             <Text color="muted" align="center">
               {hint}
             </Text>
+            {identifier ? (
+              <Text variant="row" weight="semibold" align="center" className="max-w-full">
+                {identifier}
+              </Text>
+            ) : null}
           </View>
           {children}
         </View>

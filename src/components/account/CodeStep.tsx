@@ -61,7 +61,8 @@ export function CodeStep({ identifier, verification, onBack }: CodeStepProps) {
     <AccountFormLayout
       icon={method === 'email' ? MailOpen : MessageSquareText}
       title={t('account.code.title')}
-      hint={t('account.code.hint', { recipient })}
+      hint={t('account.code.hint')}
+      identifier={recipient}
       onBack={handleBack}
     >
       <Card>

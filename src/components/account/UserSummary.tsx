@@ -21,7 +21,7 @@ export function UserSummary({ user }: { user: User }) {
         </UserText>
         {user.phone ? <Text color="muted">{formatPhone(user.phone)}</Text> : null}
         {user.email ? (
-          <Text color="muted" numberOfLines={1}>
+          <Text color="muted" numberOfLines={1} ellipsizeMode="middle">
             {isolateLeftToRight(user.email)}
           </Text>
         ) : null}

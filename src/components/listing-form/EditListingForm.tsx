@@ -1,12 +1,15 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Card } from '@/components/ui/Card';
 import { NotFoundState } from '@/components/ui/NotFoundState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
-import { useListing } from '@/hooks/listing/useListing';
 import { useFormatters } from '@/hooks/useFormatters';
 import { hasErrorStatus } from '@/lib/apiError';
+import { createListingQueryOptions } from '@/lib/listing/listingQuery';
 import type { FormStep } from '@/lib/listing-form/steps';
 import { buildEditBaseline } from '@/lib/listing-form/values';
 import { findDraft } from '@/store/useDraftStore';
@@ -15,7 +18,11 @@ import { ListingForm } from './ListingForm';
 
 const SKELETON = (
   <Skeleton repeatCount={2} className="gap-3 p-4">
-    <SkeletonBlock className="h-56 rounded-2xl" />
+    <Card>
+      <SkeletonBlock className="h-5 w-1/3 rounded-md" />
+      <SkeletonBlock className="h-16 rounded-tile" />
+      <SkeletonBlock className="h-16 rounded-tile" />
+    </Card>
   </Skeleton>
 );
 
@@ -30,9 +37,11 @@ export function EditListingForm({ userId, listingId, initialStep }: EditListingF
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const storedDraft = findDraft({ userId, listingId });
-  const query = useListing(listingId);
   // An edit that starts from an outdated copy ends in a conflict, so only offline is one used.
-  const listing = query.isFetchedAfterMount || query.isPaused ? query.data : undefined;
+  const query = useQuery({ ...createListingQueryOptions(listingId), refetchOnMount: 'always' });
+  const [wasPaused, setWasPaused] = useState(false);
+  if (query.isPaused && !wasPaused) setWasPaused(true);
+  const listing = query.isFetchedAfterMount || wasPaused ? query.data : undefined;
 
   const editBaseline = listing?.ownerId === userId && buildEditBaseline(listing, formatNumber);
   const draft =

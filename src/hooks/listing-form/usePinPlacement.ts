@@ -9,8 +9,8 @@ import type { Coordinates, MapTarget } from '@/types/geo';
 
 import { usePinArea } from './usePinArea';
 
-/** Close enough to tell one building from the next. */
-const PIN_ZOOM = 15.5;
+/** Close enough to tell one street from the next. */
+const PIN_ZOOM = 14.5;
 
 export interface PinPlacement {
   mapTarget: MapTarget;

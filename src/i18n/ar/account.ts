@@ -20,7 +20,7 @@ export const account: ArabicTexts<typeof english> = {
     addTitle: 'أضف رقم جوالك',
     addHint: 'لتسجّل الدخول به، وتستقبل الاتصالات على الإعلانات التي تختارها.',
     changeTitle: 'تغيير رقم الجوال',
-    changeHint: 'رقمك الحالي\n{{phone}}',
+    changeHint: 'رقمك الحالي',
     saved: 'تم حفظ رقم جوالك.',
   },
   email: {
@@ -33,7 +33,7 @@ export const account: ArabicTexts<typeof english> = {
   code: {
     send: 'إرسال الرمز',
     title: 'أدخل رمز التحقق',
-    hint: 'أرسلنا رمزاً من ستة أرقام إلى\n{{recipient}}',
+    hint: 'أرسلنا رمزاً من ستة أرقام إلى',
     label: 'رمز التحقق',
     verify: 'تأكيد',
     resendIn: 'يمكنك طلب رمز جديد بعد {{time}}',

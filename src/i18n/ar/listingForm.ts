@@ -30,6 +30,7 @@ export const listingForm: ArabicTexts<typeof english> = {
   },
   details: {
     title: 'المساحة والغرف',
+    unanswered: '؟',
     increase: 'زيادة {{label}}',
     decrease: 'إنقاص {{label}}',
     descriptionPlaceholder: 'عمر العقار، التشطيب، الواجهة، عرض الشارع، والخدمات القريبة',
@@ -59,7 +60,8 @@ export const listingForm: ArabicTexts<typeof english> = {
     retryItem: 'إعادة رفع {{label}}',
   },
   upload: {
-    percent: '{{percent, number}}٪',
+    // U+061C puts the sign on the side that it takes after Arabic letters.
+    percent: '\u061C{{percent, number}}٪',
     waiting: 'بانتظار الرفع',
     uploading: 'جارٍ الرفع {{percent, number}}٪',
     processing: 'جارٍ التجهيز للعرض',

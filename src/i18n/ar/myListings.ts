@@ -64,7 +64,7 @@ export const myListings: ArabicTexts<typeof english> = {
     totalLikes: 'إجمالي الإعجابات',
     weekViews: 'مشاهدات آخر أسبوع',
     likeRate: 'نسبة الإعجاب',
-    percent: '{{value, number}}٪',
+    percent: '\u061C{{value, number}}٪',
     period: '{{total}} خلال آخر {{dayCount, number}} يوماً',
     today: 'اليوم',
     rise: 'ارتفاع {{value, number}}٪ عن الأسبوع السابق',

@@ -17,7 +17,7 @@ export const account = {
     addTitle: 'Add your mobile number',
     addHint: 'Use it to sign in, and to take calls about the listings you choose.',
     changeTitle: 'Change your number',
-    changeHint: 'Your current number is\n{{phone}}',
+    changeHint: 'Your current number is',
     saved: 'Your mobile number is saved.',
   },
   email: {
@@ -30,7 +30,7 @@ export const account = {
   code: {
     send: 'Send code',
     title: 'Enter the code',
-    hint: 'We sent a six-digit code to\n{{recipient}}',
+    hint: 'We sent a six-digit code to',
     label: 'Verification code',
     verify: 'Verify',
     resendIn: 'Request a new code in {{time}}',

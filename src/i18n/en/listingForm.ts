@@ -27,6 +27,7 @@ export const listingForm = {
   },
   details: {
     title: 'Area and rooms',
+    unanswered: '?',
     increase: 'Increase {{label}}',
     decrease: 'Decrease {{label}}',
     descriptionPlaceholder: 'Age, finish, facade, street width, what is nearby…',

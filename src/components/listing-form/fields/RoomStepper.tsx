@@ -27,7 +27,7 @@ export function RoomStepper({ name, icon, isOptional }: RoomStepperProps) {
   const lowestValue = name === 'bedrooms' ? 0 : null;
   const count = value ?? 0;
   const isStudio = name === 'bedrooms' && value === 0;
-  const countText = value === null ? '–' : formatNumber(value);
+  const countText = value === null ? t('listingForm.details.unanswered') : formatNumber(value);
 
   return (
     <View className="gap-1">
