@@ -24,6 +24,7 @@ export default function MyListingsScreen() {
           size="small"
           icon={Plus}
           label={t('myListings.add')}
+          aria-label={t('listingForm.newTitle')}
           className="me-1"
           onPress={() => requireSignIn(() => router.navigate('/listings/new'))}
         />

@@ -76,7 +76,7 @@ test('acceptance 2: a published listing is processing, then active and in the fe
   await pickFiles(page, 'Add a video', [generateVideo(60)]);
   await expect(page.getByText('1:00')).toBeVisible();
   await pressButton(page, 'Next');
-  await expect(page.getByText('Move the map to put the pin')).toBeVisible();
+  await expect(page.getByText('Move the map to set the pin')).toBeVisible();
   await dragPointer(page, page.getByTestId('map'), 40);
   await expect(page.getByRole('button', { name: 'City: Riyadh' })).toBeVisible();
   await pressButton(page, 'Next');

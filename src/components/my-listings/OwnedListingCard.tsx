@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -28,6 +29,7 @@ export function OwnedListingCard({ listing, onDelete }: OwnedListingCardProps) {
   const { t } = useTranslation();
   const pauseToggle = useToggleListingPause();
   const isPaused = listing.status === 'paused';
+  const canTogglePause = listing.status !== 'processing';
   useProcessingPoll(listing);
 
   return (
@@ -35,17 +37,17 @@ export function OwnedListingCard({ listing, onDelete }: OwnedListingCardProps) {
       <OwnedListingHeader listing={listing} />
       <ListingUploadStatus listing={listing} />
       {listing.activatedAt !== null && <StatsLink listing={listing} />}
-      <View className="flex-row items-end gap-1.5">
-        <View className="flex-1 flex-row flex-wrap gap-1.5">
-          <Button
-            variant="secondary"
-            size="medium"
-            icon={Pencil}
-            label={t('common.edit')}
-            className="grow"
-            onPress={() => router.navigate(`/listings/${listing.id}/edit`)}
-          />
-          {listing.status !== 'processing' && (
+      <View className="flex-row flex-wrap gap-1.5">
+        <Button
+          variant="secondary"
+          size="medium"
+          icon={Pencil}
+          label={t('common.edit')}
+          className="grow"
+          onPress={() => router.navigate(`/listings/${listing.id}/edit`)}
+        />
+        <View className={clsx('flex-row items-center gap-1.5', canTogglePause && 'grow')}>
+          {canTogglePause && (
             <OnlineButton
               variant={isPaused ? 'primary' : 'secondary'}
               size="medium"
@@ -57,13 +59,13 @@ export function OwnedListingCard({ listing, onDelete }: OwnedListingCardProps) {
               onPress={() => pauseToggle.mutate(listing)}
             />
           )}
+          <IconButton
+            icon={Trash}
+            variant="danger"
+            label={t('common.delete')}
+            onPress={() => requireOnline(() => onDelete(listing))}
+          />
         </View>
-        <IconButton
-          icon={Trash}
-          variant="danger"
-          label={t('common.delete')}
-          onPress={() => requireOnline(() => onDelete(listing))}
-        />
       </View>
     </Card>
   );

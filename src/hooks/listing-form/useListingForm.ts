@@ -15,6 +15,8 @@ import { FORM_STEPS, type FormStep, getFieldsBefore, STEP_FIELDS } from '@/lib/l
 import { EMPTY_FORM_VALUES, getChangedEntries } from '@/lib/listing-form/values';
 import { type DraftContent, isSameDraft, removeDrafts, saveDraft } from '@/store/useDraftStore';
 
+const TEXT_FIELDS: FormFieldName[] = ['priceSar', 'areaM2', 'description', 'adLicenseNumber'];
+
 export interface ListingFormController {
   form: UseFormReturn<ListingFormValues, unknown, ListingFields>;
   step: FormStep;
@@ -68,8 +70,8 @@ export function useListingForm(initialDraft: DraftContent): ListingFormControlle
     const [firstField] = getInvalidFields(form);
     if (!firstField) return;
     const invalidStep = FORM_STEPS.find((name) => STEP_FIELDS[name].includes(firstField)) ?? step;
-    // Focus scrolls a text field and its message into view.
-    if (invalidStep === step) form.setFocus(firstField);
+    // Focus scrolls a text field into view. Any other message must not stay behind the keyboard.
+    if (invalidStep === step && TEXT_FIELDS.includes(firstField)) form.setFocus(firstField);
     else showStep(invalidStep);
   }
 

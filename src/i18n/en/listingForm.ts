@@ -77,7 +77,7 @@ export const listingForm = {
     },
   },
   location: {
-    hint: 'Move the map to put the pin on your property',
+    hint: 'Move the map to set the pin',
     useMyLocation: 'Use my location',
     approximate: 'Your location is approximate. Move the map to adjust the pin.',
     openSettings: 'Settings',

@@ -1,6 +1,6 @@
 export const myListings = {
   title: 'My listings',
-  add: 'New listing',
+  add: 'New',
   showAll: 'Show all listings',
   pause: 'Pause',
   resume: 'Resume',

@@ -31,39 +31,43 @@ export function RoomStepper({ name, icon, isOptional }: RoomStepperProps) {
 
   return (
     <View className="gap-1">
-      <View className="flex-row items-center">
-        <Icon icon={icon} color="muted" />
-        <View className="flex-1 px-2">
-          <Text variant="row">{label}</Text>
-          {(isStudio || isOptional) && (
-            <Text variant="caption" color="muted">
-              {isStudio ? t('listing.bedrooms', { count }) : t('common.optional')}
-            </Text>
-          )}
+      <View className="flex-row flex-wrap items-center justify-end gap-y-1">
+        <View className="grow flex-row items-center gap-2">
+          <Icon icon={icon} color="muted" />
+          <View className="shrink">
+            <Text variant="row">{label}</Text>
+            {(isStudio || isOptional) && (
+              <Text variant="caption" color="muted">
+                {isStudio ? t('listing.bedrooms', { count }) : t('common.optional')}
+              </Text>
+            )}
+          </View>
         </View>
-        <IconButton
-          variant="tint"
-          icon={Minus}
-          label={t('listingForm.details.decrease', { label })}
-          disabled={value === lowestValue}
-          onPress={() => onChange(count > 1 ? count - 1 : lowestValue)}
-        />
-        <Text
-          aria-live="polite"
-          variant="section"
-          align="center"
-          color={value === null ? 'muted' : 'foreground'}
-          className="min-w-10"
-        >
-          {countText}
-        </Text>
-        <IconButton
-          variant="tint"
-          icon={Plus}
-          label={t('listingForm.details.increase', { label })}
-          disabled={count >= LISTING_LIMITS.maxRoomCount}
-          onPress={() => onChange(count + 1)}
-        />
+        <View className="flex-row items-center">
+          <IconButton
+            variant="tint"
+            icon={Minus}
+            label={t('listingForm.details.decrease', { label })}
+            disabled={value === lowestValue}
+            onPress={() => onChange(count > 1 ? count - 1 : lowestValue)}
+          />
+          <Text
+            aria-live="polite"
+            variant="section"
+            align="center"
+            color={value === null ? 'muted' : 'foreground'}
+            className="min-w-10"
+          >
+            {countText}
+          </Text>
+          <IconButton
+            variant="tint"
+            icon={Plus}
+            label={t('listingForm.details.increase', { label })}
+            disabled={count >= LISTING_LIMITS.maxRoomCount}
+            onPress={() => onChange(count + 1)}
+          />
+        </View>
       </View>
       <FieldError message={error} />
     </View>
