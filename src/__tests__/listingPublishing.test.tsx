@@ -164,6 +164,19 @@ describe('editing', () => {
     expect(getBodies(updateListing)[1]).toMatchObject({ priceSar: 1_800_000 });
   });
 
+  it('updates the card in My listings without fetching the list again', async () => {
+    const fetchList = mockRoute('GET /me/listings', buildPage([listing]));
+    mockRoute(`GET /listings/${listing.id}`, listing);
+    mockRoute(`PATCH /listings/${listing.id}`, { ...listing, priceSar: 1_900_000 });
+    await renderApp('/my-listings', { user });
+    await pressByRole('button', 'Edit');
+
+    await pressByRole('button', 'Save');
+
+    expect(await screen.findByRole('link', { name: /1,900,000/ })).toBeOnTheScreen();
+    expect(fetchList).toHaveBeenCalledTimes(1);
+  });
+
   it('saves over a newer version only after a confirmation', async () => {
     const updateListing = mockRoute(`PATCH /listings/${listing.id}`, listing);
     updateListing.mockReturnValueOnce(buildErrorResponse(409, 'listing_modified'));

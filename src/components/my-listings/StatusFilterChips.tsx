@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { useOwnerTotals } from '@/hooks/my-listings/useOwnedListings';
+import { LISTED_STATUSES } from '@/lib/listing/ownedListingCache';
 
-const STATUS_FILTERS = ['all', 'draft', 'processing', 'active', 'paused'] as const;
+const STATUS_FILTERS = ['all', 'draft', ...LISTED_STATUSES] as const;
 
 export type StatusFilter = (typeof STATUS_FILTERS)[number];
 

@@ -25,7 +25,6 @@ export function useListingPreview(listingId: string, items: MediaItem[]): Listin
     state: 'ready',
     errorCode: null,
     lowBitrateUrl: item.url,
-    blurhash: '',
   });
   return {
     ...fields,

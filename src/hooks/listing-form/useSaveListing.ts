@@ -7,8 +7,7 @@ import { Keyboard } from 'react-native';
 import { useAdapters } from '@/adapters/AdaptersContext';
 import { hasErrorStatus } from '@/lib/apiError';
 import { showErrorToast } from '@/lib/errorMessages';
-import { updateCachedListing } from '@/lib/listing/listingCache';
-import { prependOwnedListing } from '@/lib/listing/ownedListingCache';
+import { applyListingChange, prependOwnedListing } from '@/lib/listing/ownedListingCache';
 import { discardDraft } from '@/lib/listing-form/localListingData';
 import { saveListing } from '@/lib/listing-form/saveListing';
 import type { ListingFields } from '@/lib/listing-form/schema';
@@ -48,12 +47,14 @@ export function useSaveListing(
     mutationFn: saveListing,
     onSuccess: handleSaved,
     onError: handleFailure,
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: ['listings'] }),
     // The default Retry would resend the fields of the failed request, and lose later changes.
     meta: { isErrorHandled: () => true },
   });
 
   function handleFailure(error: Error): void {
+    // The listing has changed after a conflict, and may have after a lost response.
+    void queryClient.invalidateQueries({ queryKey: ['listings'] });
+
     const fieldErrors = getServerFieldErrors(error);
     if (!navigation.isFocused()) {
       showToast({ message: t('listingForm.review.keptAsDraft'), tone: 'error' });
@@ -65,8 +66,8 @@ export function useSaveListing(
   }
 
   function handleSaved(listing: Listing): void {
-    updateCachedListing(listingId, (cachedListing) => ({ ...cachedListing, ...listing }));
     if (!editBaseline) prependOwnedListing(listing);
+    applyListingChange(listing);
     applySavedListing(listing);
     discardDraft(draft);
 

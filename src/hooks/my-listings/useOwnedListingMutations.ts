@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError, hasErrorStatus } from '@/lib/apiError';
-import { applyStatusChange } from '@/lib/listing/ownedListingCache';
+import { applyListingChange } from '@/lib/listing/ownedListingCache';
 import { deleteLocalListingData } from '@/lib/listing-form/localListingData';
 import { updateListing } from '@/services/listings';
 import { deleteListing } from '@/services/ownedListings';
@@ -16,7 +16,7 @@ function isRuleViolation(error: unknown): boolean {
 }
 
 function applyDeletion(listing: Listing): void {
-  applyStatusChange({ ...listing, status: 'removed' }, listing.status);
+  applyListingChange({ ...listing, status: 'removed' });
   deleteLocalListingData(listing.id);
 }
 
@@ -26,8 +26,8 @@ export function useToggleListingPause(): UseMutationResult<Listing, Error, Listi
   return useMutation({
     mutationFn: ({ id, status }) =>
       updateListing(id, { status: status === 'paused' ? 'active' : 'paused' }),
-    onSuccess: (listing, previous) => {
-      applyStatusChange(listing, previous.status);
+    onSuccess: (listing) => {
+      applyListingChange(listing);
       const message = t(listing.status === 'paused' ? 'myListings.paused' : 'myListings.resumed');
       showToast({ message, tone: 'success' });
     },

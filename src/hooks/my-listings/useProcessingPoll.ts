@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { updateCachedListing } from '@/lib/listing/listingCache';
-import { applyStatusChange } from '@/lib/listing/ownedListingCache';
+import { applyListingChange } from '@/lib/listing/ownedListingCache';
 import { fetchListing } from '@/services/listings';
 import type { Listing } from '@/types/api';
 
@@ -23,7 +23,7 @@ export function useProcessingPoll(listing: Listing): void {
     queryFn: async () => {
       const latest = await fetchListing(id);
       if (latest.status === status) updateCachedListing(id, () => latest);
-      else applyStatusChange(latest, status);
+      else applyListingChange(latest);
       return latest.status;
     },
     enabled: isChangeExpected(listing),

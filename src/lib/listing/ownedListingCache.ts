@@ -7,6 +7,7 @@ import { updateCachedListing } from './listingCache';
 
 type ListingPages = InfiniteData<Page<Listing>>;
 
+export const LISTED_STATUSES = ['processing', 'active', 'paused'] as const;
 export const OWNED_LISTINGS_KEY = ['listings', 'owned'];
 export const OWNER_TOTALS_KEY = ['listings', 'ownerTotals'];
 
@@ -47,17 +48,19 @@ export function prependOwnedListing(listing: Listing): void {
 }
 
 /**
- * Shows the new status of `listing` everywhere. The open list is edited in place, because a
+ * Shows the new version of `listing` everywhere. The open list is edited in place, because a
  * refetch would request each of its loaded pages again.
  */
-export function applyStatusChange(listing: Listing, previousStatus: Listing['status']): void {
+export function applyListingChange(listing: Listing): void {
   void queryClient.cancelQueries({
     queryKey: OWNED_LISTINGS_KEY,
     predicate: (query) => query.state.data !== undefined,
   });
   updateCachedListing(listing.id, () => listing);
   const removeListing = (results: Listing[]): Listing[] => excludeListing(results, listing);
-  updateOwnedPages(previousStatus, removeListing);
+  for (const status of LISTED_STATUSES) {
+    if (status !== listing.status) updateOwnedPages(status, removeListing);
+  }
   if (listing.status === 'removed') updateOwnedPages(undefined, removeListing);
 
   void queryClient.invalidateQueries({ queryKey: OWNED_LISTINGS_KEY, refetchType: 'none' });

@@ -17,6 +17,7 @@ export interface MediaItem extends Pick<
   /** `waiting` is an upload that this device is not sending at the moment. */
   status: UploadStatus | 'waiting';
   url: string | null;
+  blurhash: string;
   hasLocalCopy: boolean;
 }
 
@@ -32,6 +33,7 @@ export function buildUploadItem(
     status: upload.status === 'uploading' && !isTransferring ? 'waiting' : upload.status,
     url: upload.kind === 'video' ? fileUri : thumbUrl,
     thumbUrl,
+    blurhash: '',
     hasLocalCopy: true,
   };
 }

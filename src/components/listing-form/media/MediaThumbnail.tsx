@@ -18,7 +18,9 @@ export function MediaThumbnail({ item, className }: { item: MediaItem; className
 
   return (
     <View aria-hidden className={clsx('overflow-hidden bg-navy', className)}>
-      {item.thumbUrl ? <Photo url={item.thumbUrl} className="absolute inset-0" /> : null}
+      {item.thumbUrl ? (
+        <Photo url={item.thumbUrl} blurhash={item.blurhash} className="absolute inset-0" />
+      ) : null}
       <View
         className={clsx(
           'flex-1 items-center justify-center',

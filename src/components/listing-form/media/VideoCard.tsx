@@ -68,7 +68,7 @@ function VideoRow({ video, onRemove }: { video: MediaItem; onRemove: () => void 
           {t(`listingForm.upload.${video.status}`, { percent: getUploadPercent(video) })}
         </Text>
         <Text variant="chip" color="muted">
-          {video.durationS ? `${size} · ${formatDuration(video.durationS)}` : size}
+          {video.durationS ? `${formatDuration(video.durationS)} (${size})` : size}
         </Text>
       </View>
       <IconButton
