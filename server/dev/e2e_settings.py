@@ -15,4 +15,3 @@ RATE_LIMITS["listing_creation"] = None
 
 REDIS_URL = offset_redis_database(REDIS_URL, 2)
 CELERY_BROKER_URL = REDIS_URL
-CHANNEL_LAYERS["default"]["CONFIG"]["hosts"][0]["address"] = REDIS_URL

@@ -25,14 +25,4 @@ GEOS_LIBRARY_PATH: str | None = env.str("GEOS_LIBRARY_PATH", default=None)
 
 REDIS_URL: str = env.str("REDIS_URL")
 REDIS_KEY_PREFIX = "laqta"
-CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
-    "default": {
-        "BACKEND": "apps.core.channel_layer.ShieldedRedisChannelLayer",
-        # socket_timeout must exceed the layer's 5 s blocking read, or idle sockets disconnect.
-        "CONFIG": {
-            "hosts": [{"address": REDIS_URL, "socket_timeout": 15, "max_connections": 2000}],
-            # All sockets of a process share one queue, which drops events past its capacity.
-            "capacity": 20_000,
-        },
-    },
-}
+CHANNEL_LAYERS = {"default": {"BACKEND": "apps.core.channel_layer.RedisGroupLayer"}}
