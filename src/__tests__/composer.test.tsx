@@ -3,7 +3,14 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { endSession } from '@/lib/session';
-import { buildMessage, CONVERSATION_ID, SEEKER } from '@/testing/chatBuilders';
+import {
+  buildConversation,
+  buildMessage,
+  CONVERSATION_ID,
+  SEEKER,
+  THREAD_PATH,
+} from '@/testing/chatBuilders';
+import { mockRoute } from '@/testing/fakeApi';
 import { closeSocket, getSentData, receiveFrame } from '@/testing/fakeWebSocket';
 import { pressByRole } from '@/testing/pressByRole';
 import { renderChat } from '@/testing/renderChat';
@@ -47,13 +54,24 @@ it('retries a refused message with the same id', async () => {
   expect(getSentData('message:send')).toEqual([sent, sent]);
 });
 
+it('offers no Retry once a refusal shows that the conversation is read-only', async () => {
+  await renderChat();
+  const sent = await sendMessage('Hello');
+  mockRoute(`GET ${THREAD_PATH}`, buildConversation({ readOnlyReason: 'listing_removed' }));
+
+  await receiveFrame('error', { id: sent.id, code: 'listing_removed' });
+
+  await screen.findByText(/This listing was removed/);
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
 it('deletes a refused message after confirmation', async () => {
   await renderChat();
   const sent = await sendMessage('Hello');
   await receiveFrame('error', { id: sent.id, code: 'throttled' });
 
-  await pressByRole('button', 'Remove');
   await pressByRole('button', 'Delete');
+  await pressByRole('button', 'Delete message');
 
   expect(screen.queryByText('Hello')).toBeNull();
 });

@@ -14,6 +14,7 @@ import { fakeSockets, receiveFrame } from '@/testing/fakeWebSocket';
 import { pressByRole } from '@/testing/pressByRole';
 import { renderApp } from '@/testing/renderApp';
 import { renderChat } from '@/testing/renderChat';
+import { advanceTime } from '@/testing/timers';
 
 it('asks a guest to sign in, and opens no socket', async () => {
   await renderApp('/messages');
@@ -49,7 +50,7 @@ it('opens the thread of a row', async () => {
 it('updates the row and the tab badge when a message arrives', async () => {
   await renderChat({ path: '/messages' });
   const lastMessage = buildMessage(2);
-  mockRoute('GET /conversations', buildPage([buildConversation({ lastMessage, unreadCount: 2 })]));
+  mockRoute(`GET ${THREAD_PATH}`, buildConversation({ lastMessage, unreadCount: 2 }));
   mockRoute('GET /conversations/unread-count', { unreadCount: 2 });
 
   await receiveFrame('message:new', lastMessage);
@@ -58,6 +59,30 @@ it('updates the row and the tab badge when a message arrives', async () => {
     await screen.findByRole('link', { name: /2 unread messages, Message 2/ }),
   ).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: 'Messages' })).toHaveAccessibilityValue({ text: '2' });
+});
+
+it('requests no page of the list when a message arrives', async () => {
+  await renderChat({ path: '/messages' });
+  const listRequest = mockRoute('GET /conversations', buildPage([]));
+
+  await receiveFrame('message:new', buildMessage(2));
+  await advanceTime(1_000);
+
+  expect(listRequest).not.toHaveBeenCalled();
+});
+
+it('requests only the list when six conversations change at once', async () => {
+  await renderChat({ path: '/messages' });
+  const listRequest = mockRoute('GET /conversations', buildPage([]));
+  const detailRequest = mockRoute('GET /conversations/a', buildConversation());
+
+  for (const conversationId of 'abcdef') {
+    await receiveFrame('message:new', buildMessage(1, { conversationId }));
+  }
+  await advanceTime(1_000);
+
+  expect(listRequest).toHaveBeenCalledTimes(1);
+  expect(detailRequest).not.toHaveBeenCalled();
 });
 
 it('shows an unsent draft in place of the last message', async () => {

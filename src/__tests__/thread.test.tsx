@@ -1,27 +1,41 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { buildPage } from '@/testing/builders';
 import {
   ADVERTISER,
   buildConversation,
   buildMessage,
+  buildNotification,
   CONVERSATION_ID,
   SEEKER,
   THREAD_PATH,
 } from '@/testing/chatBuilders';
-import { mockRoute } from '@/testing/fakeApi';
+import { mockRoute, NETWORK_FAILURE } from '@/testing/fakeApi';
 import { acceptSocket, closeSocket, getSentData, receiveFrame } from '@/testing/fakeWebSocket';
 import { pressByRole } from '@/testing/pressByRole';
 import { renderApp } from '@/testing/renderApp';
 import { renderChat } from '@/testing/renderChat';
 import { advanceTime } from '@/testing/timers';
 
+const READ_AT = '2026-10-05T10:00:00Z';
+
+/** Messages 1 to `messageCount`, newest first, of which the first `readCount` are read. */
+function buildMessages(messageCount, readCount) {
+  return Array.from({ length: messageCount }, (_, index) =>
+    buildMessage(index + 1, { readAt: index < readCount ? READ_AT : null }),
+  ).reverse();
+}
+
 /** Serves messages 1 to `messageCount`, newest first, one in each page. */
-function mockMessagePages(messageCount) {
+function mockMessagePages(messageCount, overrides = {}) {
   mockRoute(`GET ${THREAD_PATH}/messages`, ({ params }) => {
     const sequence = Number(params.cursor ?? messageCount);
-    return buildPage([buildMessage(sequence)], sequence > 1 ? String(sequence - 1) : null);
+    return buildPage(
+      [buildMessage(sequence, overrides)],
+      sequence > 1 ? String(sequence - 1) : null,
+    );
   });
 }
 
@@ -37,6 +51,50 @@ it("opens from the message button of a listing's details", async () => {
   await pressByRole('button', 'Message');
 
   expect(await screen.findByText('Message 1')).toBeOnTheScreen();
+});
+
+it('opens before the server has created the conversation', async () => {
+  const { listing } = buildConversation();
+  mockRoute(`GET /listings/${listing.id}`, listing);
+  mockRoute('POST /conversations', () => new Promise(() => {}));
+  await renderChat({ path: `/listings/${listing.id}` });
+
+  await pressByRole('button', 'Message');
+
+  expect(await screen.findByRole('heading', { name: 'Conversation' })).toBeOnTheScreen();
+});
+
+it('opens at the first unread message', async () => {
+  await renderChat({ messages: buildMessages(50, 20) });
+
+  expect(screen.getByText('Message 21')).toBeOnTheScreen();
+  expect(screen.queryByText('Message 50')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Go to the latest message' })).toBeOnTheScreen();
+});
+
+it('fetches pages back to the first unread message before it opens', async () => {
+  mockRoute(`GET ${THREAD_PATH}`, buildConversation());
+  mockMessagePages(30);
+
+  await renderApp(THREAD_PATH, { user: SEEKER });
+
+  expect(await screen.findByText('Message 1')).toBeOnTheScreen();
+  expect(screen.queryByText('Message 30')).toBeNull();
+});
+
+it('leaves the messages below the visible ones unread', async () => {
+  await renderChat({ messages: buildMessages(50, 20) });
+
+  // Under Jest, a row is 100 high in a list of 844.
+  expect(getSentData('message:read').at(-1).messageId).toBe('message-29');
+});
+
+it('opens a link in a message', async () => {
+  await renderChat({ messages: [buildMessage(1, { text: 'Location: https://example.com/a.' })] });
+
+  await pressByRole('link', /example\.com/);
+
+  expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/a');
 });
 
 it('shows a message that arrives twice once', async () => {
@@ -69,9 +127,33 @@ it('fetches a message whose frame was lost', async () => {
   expect(await screen.findByText('Message 2')).toBeOnTheScreen();
 });
 
+it('fetches the newest message when only its notification arrives', async () => {
+  await renderChat();
+  mockRoute(`GET ${THREAD_PATH}`, buildConversation({ lastMessage: buildMessage(2) }));
+  mockMessagePages(2);
+
+  await receiveFrame('notification:new', buildNotification());
+
+  expect(await screen.findByText('Message 2')).toBeOnTheScreen();
+});
+
+it('offers to load older messages again after a failure', async () => {
+  mockRoute(`GET ${THREAD_PATH}`, buildConversation());
+  mockRoute(`GET ${THREAD_PATH}/messages`, ({ params }) =>
+    params.cursor ? NETWORK_FAILURE : buildPage([buildMessage(2, { readAt: READ_AT })], '1'),
+  );
+  await renderApp(THREAD_PATH, { user: SEEKER });
+  await screen.findByRole('button', { name: 'Load earlier messages' });
+  mockMessagePages(2);
+
+  await pressByRole('button', 'Load earlier messages');
+
+  expect(await screen.findByText('Message 1')).toBeOnTheScreen();
+});
+
 it('loads older messages at the start of the list', async () => {
   mockRoute(`GET ${THREAD_PATH}`, buildConversation());
-  mockMessagePages(2);
+  mockMessagePages(2, { readAt: READ_AT });
 
   await renderApp(THREAD_PATH, { user: SEEKER });
 
@@ -103,7 +185,7 @@ it('shows a read mark when the other party reads a message', async () => {
     conversationId: CONVERSATION_ID,
     readerId: ADVERTISER.id,
     sequence: 1,
-    readAt: '2026-10-05T10:00:00Z',
+    readAt: READ_AT,
   });
 
   expect(

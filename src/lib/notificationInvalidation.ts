@@ -4,7 +4,6 @@ import { INSPECTION_KEYS } from '@/lib/inspection/inspectionCache';
 import { OWNED_LISTINGS_KEY, OWNER_TOTALS_KEY } from '@/lib/listing/ownedListingCache';
 import type { PushNotification } from '@/types/api';
 
-import { CHAT_KEYS } from './chat/queryKeys';
 import { cancelScheduledRefetches, scheduleRefetch } from './scheduleRefetch';
 import { subscribeToFrames } from './socket/appSocket';
 import { combineSubscriptions, type Unsubscribe } from './subscriptions';
@@ -13,7 +12,8 @@ import { combineSubscriptions, type Unsubscribe } from './subscriptions';
 const OWN_LISTING_KEYS = [OWNED_LISTINGS_KEY, OWNER_TOTALS_KEY, ['listings', 'detail']];
 
 const STALE_KEYS_BY_KIND: Record<PushNotification['kind'], QueryKey[]> = {
-  message: [CHAT_KEYS.summaries, CHAT_KEYS.messages, CHAT_KEYS.details],
+  // `synchronizeChatCache` refreshes only the conversation that changed.
+  message: [],
   listing_active: OWN_LISTING_KEYS,
   listing_media_failed: OWN_LISTING_KEYS,
   inspection_updated: [INSPECTION_KEYS.all],

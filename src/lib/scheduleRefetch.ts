@@ -2,7 +2,7 @@ import { hashKey, type QueryKey } from '@tanstack/react-query';
 
 import { queryClient } from './queryClient';
 
-const BATCH_WINDOW_MS = 250;
+export const BATCH_WINDOW_MS = 250;
 
 const timersByKey = new Map<string, ReturnType<typeof setTimeout>>();
 

@@ -9,7 +9,12 @@ import { Text } from '@/components/ui/Text';
 import { dequeueMessage, enqueueMessage } from '@/lib/chat/outbox';
 import type { ThreadMessage } from '@/lib/chat/threadMessages';
 
-export function FailedMessageActions({ message }: { message: ThreadMessage }) {
+interface FailedMessageActionsProps {
+  message: ThreadMessage;
+  canRetry: boolean;
+}
+
+export function FailedMessageActions({ message, canRetry }: FailedMessageActionsProps) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const { id, conversationId, text } = message;
@@ -24,22 +29,24 @@ export function FailedMessageActions({ message }: { message: ThreadMessage }) {
       <Text role="alert" variant="chip" color="danger">
         {t('chat.status.failed')}
       </Text>
-      <OnlineButton
-        size="small"
-        variant="outline"
-        label={t('common.retry')}
-        onPress={() => enqueueMessage(conversationId, text, id)}
-      />
+      {canRetry && (
+        <OnlineButton
+          size="small"
+          variant="outline"
+          label={t('common.retry')}
+          onPress={() => enqueueMessage(conversationId, text, id)}
+        />
+      )}
       <Button
         size="small"
         variant="ghost"
-        label={t('common.remove')}
+        label={t('common.delete')}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
         title={t('chat.deleteUnsent.title')}
         message={t('chat.deleteUnsent.message')}
-        confirmLabel={t('common.delete')}
+        confirmLabel={t('chat.deleteUnsent.confirm')}
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         onConfirm={deleteMessage}

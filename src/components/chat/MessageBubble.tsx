@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { UserText } from '@/components/ui/UserText';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { ThreadMessage } from '@/lib/chat/threadMessages';
 
 import { DeliveryMark } from './DeliveryMark';
+import { MessageText } from './MessageText';
 
 const VARIANTS = {
   own: {
@@ -43,15 +43,7 @@ export function MessageBubble({ message, hasTail }: { message: ThreadMessage; ha
       )}
       style={hasTail ? tailStyle : undefined}
     >
-      <UserText
-        selectable
-        variant="row"
-        weight="regular"
-        color={textColor}
-        className="max-w-full grow py-0.5"
-      >
-        {text}
-      </UserText>
+      <MessageText text={text} color={textColor} />
       <View className="flex-row items-center gap-1">
         <Text variant="micro" weight="regular" color={timeColor}>
           {time}

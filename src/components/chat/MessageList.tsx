@@ -1,38 +1,21 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type NativeScrollEvent, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CountBadge } from '@/components/ui/CountBadge';
 import { IconButton } from '@/components/ui/IconButton';
-import { Spinner } from '@/components/ui/Spinner';
-import { useMarkRead } from '@/hooks/chat/useMarkRead';
-import { useLoadOlderMessages } from '@/hooks/chat/useMessages';
+import { useOlderMessages } from '@/hooks/chat/useMessages';
+import { useReadTracking } from '@/hooks/chat/useReadTracking';
+import { useThreadScroll } from '@/hooks/chat/useThreadScroll';
 import type { MessageHistory } from '@/lib/chat/messageHistory';
 import type { ThreadMessage } from '@/lib/chat/threadMessages';
 import type { Conversation } from '@/types/api';
 
 import { MessageRow } from './MessageRow';
+import { OlderMessagesStatus } from './OlderMessagesStatus';
 import { SafetyTip } from './SafetyTip';
-
-/** Within this fraction of its height from the end, the list follows new messages. */
-const END_THRESHOLD = 0.25;
-const SCROLL_ANCHORING = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: END_THRESHOLD,
-  // An animation falls behind a burst of messages, and the list then stops following.
-  animateAutoScrollToBottom: false,
-};
-
-function isScrolledToEnd({
-  contentOffset,
-  contentSize,
-  layoutMeasurement,
-}: NativeScrollEvent): boolean {
-  const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-  return distanceToEnd <= layoutMeasurement.height * END_THRESHOLD;
-}
 
 interface MessageListProps {
   conversation: Conversation;
@@ -43,29 +26,20 @@ interface MessageListProps {
 export function MessageList({ conversation, history, messages }: MessageListProps) {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<ThreadMessage>>(null);
-  const scrollToEnd = useCallback(() => listRef.current?.scrollToEnd({ animated: false }), []);
-  const [isAtEnd, setIsAtEnd] = useState(true);
-  const loadOlderMessages = useLoadOlderMessages(conversation.id, history.olderCursor);
-
-  const unreadMessages = history.messages.filter(
-    ({ senderId, readAt }) => senderId === conversation.otherParty.id && !readAt,
+  const olderMessages = useOlderMessages(conversation.id, history.olderCursor);
+  const { firstUnreadId, unreadCount, onViewableItemsChanged } = useReadTracking(
+    conversation,
+    history.messages,
   );
-  // The separator stays where it was when the thread opened.
-  const [firstUnreadId] = useState(unreadMessages[0]?.id);
-  useMarkRead(conversation, isAtEnd ? unreadMessages.at(-1)?.id : undefined);
-
+  const { isAtEnd, scrollToEnd, scrollProps } = useThreadScroll(listRef, messages, firstUnreadId);
   const hasSafetyTip =
     !history.olderCursor && conversation.otherParty.id === conversation.advertiserId;
-  const lastMessage = messages.at(-1);
-  const sendingId = lastMessage?.status === 'sending' ? lastMessage.id : undefined;
-  useEffect(() => {
-    if (sendingId) scrollToEnd();
-  }, [scrollToEnd, sendingId]);
 
   // The keyboard and a growing composer shrink the list, which must keep its end in view.
   return (
     <View className="flex-1" onLayout={() => isAtEnd && scrollToEnd()}>
       <FlashList
+        {...scrollProps}
         ref={listRef}
         data={messages}
         keyExtractor={(message) => message.id}
@@ -77,18 +51,21 @@ export function MessageList({ conversation, history, messages }: MessageListProp
               message={item}
               previousMessage={messages[index - 1]}
               isFirstUnread={item.id === firstUnreadId}
+              canRetry={!conversation.readOnlyReason}
             />
           </>
         )}
-        ListHeaderComponent={history.olderCursor ? <Spinner className="py-4" /> : null}
+        ListHeaderComponent={
+          history.olderCursor ? <OlderMessagesStatus {...olderMessages} /> : null
+        }
         ListFooterComponent={<View className="h-3" />}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        onStartReached={loadOlderMessages}
+        onStartReached={olderMessages.loadPage}
         onStartReachedThreshold={1}
-        onScroll={({ nativeEvent }) => setIsAtEnd(isScrolledToEnd(nativeEvent))}
+        onViewableItemsChanged={onViewableItemsChanged}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       />
-      {!isAtEnd && (
+      {isAtEnd === false && (
         <IconButton
           icon={ChevronDown}
           label={t('chat.scrollToLatest')}
@@ -96,7 +73,7 @@ export function MessageList({ conversation, history, messages }: MessageListProp
           className="absolute bottom-3 end-3 rounded-full border border-outline"
           onPress={scrollToEnd}
         >
-          <CountBadge count={unreadMessages.length} className="absolute -top-2" />
+          <CountBadge count={unreadCount} className="absolute -top-2" />
         </IconButton>
       )}
     </View>

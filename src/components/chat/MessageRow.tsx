@@ -39,9 +39,10 @@ interface MessageRowProps {
   message: ThreadMessage;
   previousMessage?: ThreadMessage;
   isFirstUnread: boolean;
+  canRetry: boolean;
 }
 
-export function MessageRow({ message, previousMessage, isFirstUnread }: MessageRowProps) {
+export function MessageRow({ message, previousMessage, isFirstUnread, canRetry }: MessageRowProps) {
   const { isFirstOfDay, isFirstOfGroup } = getMessagePosition(message, previousMessage);
 
   return (
@@ -49,7 +50,9 @@ export function MessageRow({ message, previousMessage, isFirstUnread }: MessageR
       {isFirstOfDay && <DaySeparator sentAt={message.sentAt} />}
       {isFirstUnread && <UnreadSeparator />}
       <MessageBubble message={message} hasTail={isFirstOfGroup} />
-      {message.status === 'failed' && <FailedMessageActions message={message} />}
+      {message.status === 'failed' && (
+        <FailedMessageActions key={message.id} message={message} canRetry={canRetry} />
+      )}
     </View>
   );
 }

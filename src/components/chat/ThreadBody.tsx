@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { QueryView } from '@/components/ui/QueryView';
 import { useMessageHistory, useThreadMessages } from '@/hooks/chat/useMessages';
 import { useScreenBottom } from '@/hooks/useScreenBottom';
-import type { MessageHistory } from '@/lib/chat/messageHistory';
+import { isMissingMessages, type MessageHistory } from '@/lib/chat/messageHistory';
 import type { Conversation } from '@/types/api';
 
 import { Composer } from './Composer';
@@ -30,13 +30,21 @@ function ThreadHistory({
 export function ThreadBody({ conversation }: { conversation: Conversation }) {
   const { id, otherParty, readOnlyReason } = conversation;
   const { inset } = useScreenBottom();
-  const historyQuery = useMessageHistory(id);
+  const historyQuery = useMessageHistory(conversation);
+  // The list opens at the first unread message, so it waits for one that is not cached yet.
+  const isOpening = historyQuery.isFetching && !historyQuery.isFetchedAfterMount;
 
   return (
     <>
       <View className="flex-1">
         <QueryView query={historyQuery} skeleton={<ThreadSkeleton />}>
-          {(history) => <ThreadHistory conversation={conversation} history={history} />}
+          {(history) =>
+            isOpening && isMissingMessages(history, conversation.lastMessage) ? (
+              <ThreadSkeleton />
+            ) : (
+              <ThreadHistory conversation={conversation} history={history} />
+            )
+          }
         </QueryView>
       </View>
       <View className="border-t border-border bg-card" style={{ paddingBottom: inset }}>

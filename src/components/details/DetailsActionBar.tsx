@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
-import { useMessageAdvertiser } from '@/hooks/chat/useMessageAdvertiser';
 import { useCallAdvertiser } from '@/hooks/listing/useCallAdvertiser';
 import { useIsListingOwner } from '@/hooks/listing/useIsListingOwner';
+import { messageAdvertiser } from '@/lib/chat/messageAdvertiser';
 import type { Listing } from '@/types/api';
 
 export function DetailsActionBar({ listing }: { listing: Listing }) {
@@ -23,7 +23,6 @@ export function DetailsActionBar({ listing }: { listing: Listing }) {
 
 function SeekerActions({ listing }: { listing: Listing }) {
   const { t } = useTranslation();
-  const messageAdvertiser = useMessageAdvertiser();
   const { callAdvertiser, isCallPending } = useCallAdvertiser();
 
   return (

@@ -13,18 +13,17 @@ import { FavouriteButton } from '@/components/listing/FavouriteButton';
 import { SoundButton } from '@/components/playback/SoundButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useMessageAdvertiser } from '@/hooks/chat/useMessageAdvertiser';
 import { useCallAdvertiser } from '@/hooks/listing/useCallAdvertiser';
 import { useIsListingOwner } from '@/hooks/listing/useIsListingOwner';
 import { useShareListing } from '@/hooks/listing/useShareListing';
 import { useFormatters } from '@/hooks/useFormatters';
+import { messageAdvertiser } from '@/lib/chat/messageAdvertiser';
 import { getListingVideo } from '@/lib/listing/listingMedia';
 import type { Listing } from '@/types/api';
 
 export const FeedActions = memo(function FeedActions({ listing }: { listing: Listing }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const messageAdvertiser = useMessageAdvertiser();
   const { callAdvertiser, isCallPending } = useCallAdvertiser();
   const shareListing = useShareListing();
   const isOwner = useIsListingOwner(listing);

@@ -1,15 +1,11 @@
-import {
-  type InfiniteData,
-  useInfiniteQuery,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { createConversationQueryOptions } from '@/lib/chat/conversationCache';
 import { CHAT_KEYS } from '@/lib/chat/queryKeys';
-import { createCursorOptions, flattenPages, type PagedQueryResult } from '@/lib/pagination';
+import { createCursorOptions, type PagedQueryResult } from '@/lib/pagination';
 import { queryClient } from '@/lib/queryClient';
-import { fetchConversation, fetchConversations } from '@/services/conversations';
-import type { Conversation, Page } from '@/types/api';
+import { createConversation, fetchConversations } from '@/services/conversations';
+import type { Conversation } from '@/types/api';
 
 export function useConversations(): PagedQueryResult<Conversation> {
   return useInfiniteQuery({
@@ -18,17 +14,19 @@ export function useConversations(): PagedQueryResult<Conversation> {
   });
 }
 
-/** Starts from the list's copy, so that a thread opens with its header in place. */
 export function useConversation(conversationId: string): UseQueryResult<Conversation> {
-  return useQuery({
-    queryKey: [...CHAT_KEYS.details, conversationId],
-    queryFn: () => fetchConversation(conversationId),
-    initialData: () => findListedConversation(conversationId),
-    staleTime: 0,
-  });
+  return useQuery(createConversationQueryOptions(conversationId));
 }
 
-function findListedConversation(conversationId: string): Conversation | undefined {
-  const data = queryClient.getQueryData<InfiniteData<Page<Conversation>>>(CHAT_KEYS.conversations);
-  return flattenPages(data).find(({ id }) => id === conversationId);
+/** The id of the user's conversation about a listing. Creating it is idempotent, hence a query. */
+export function useConversationId(listingId: string): UseQueryResult<string> {
+  return useQuery({
+    queryKey: [...CHAT_KEYS.idByListing, listingId],
+    queryFn: async () => {
+      const conversation = await createConversation(listingId);
+      const { queryKey } = createConversationQueryOptions(conversation.id);
+      queryClient.setQueryData(queryKey, conversation);
+      return conversation.id;
+    },
+  });
 }

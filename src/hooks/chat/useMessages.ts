@@ -8,27 +8,42 @@ import { buildThreadMessages, type ThreadMessage } from '@/lib/chat/threadMessag
 import { useChatStore } from '@/store/useChatStore';
 import type { Conversation, Message } from '@/types/api';
 
-export function useMessageHistory(conversationId: string): UseQueryResult<MessageHistory> {
+export function useMessageHistory({
+  id,
+  otherParty,
+}: Conversation): UseQueryResult<MessageHistory> {
   return useQuery({
-    queryKey: buildHistoryKey(conversationId),
-    queryFn: () => fetchLatestHistory(conversationId),
+    queryKey: buildHistoryKey(id),
+    queryFn: () => fetchLatestHistory(id, otherParty.id),
+    // A socket frame renews the cached history even if it has missed earlier frames.
+    staleTime: 0,
     // Merging already keeps unchanged messages, and a prepended page shifts every index.
     structuralSharing: false,
   });
 }
 
-/** Returns a function that loads the page before `olderCursor`, if there is one. */
-export function useLoadOlderMessages(
+export interface OlderMessages {
+  /** The request failed, or is waiting for a connection. */
+  isInterrupted: boolean;
+  loadPage(): void;
+}
+
+/** Loads the page before `olderCursor`, if there is one. */
+export function useOlderMessages(
   conversationId: string,
   olderCursor: string | null,
-): () => void {
-  const { mutate, isPending } = useMutation({
+): OlderMessages {
+  const { mutate, isPending, isError, isPaused } = useMutation({
     mutationFn: (cursor: string) => loadOlderMessages(conversationId, cursor),
     networkMode: 'online',
+    meta: { isErrorHandled: () => true },
   });
 
-  return () => {
-    if (olderCursor && !isPending) mutate(olderCursor);
+  return {
+    isInterrupted: isError || isPaused,
+    loadPage: () => {
+      if (olderCursor && !isPending) mutate(olderCursor);
+    },
   };
 }
 

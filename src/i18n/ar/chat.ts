@@ -26,6 +26,7 @@ export const chat: ArabicTexts<typeof english> = {
   unreadCount_many: '{{count, number}} رسالة غير مقروءة',
   unreadCount_other: '{{count, number}} رسالة غير مقروءة',
   scrollToLatest: 'الانتقال إلى آخر رسالة',
+  loadOlder: 'تحميل الرسائل السابقة',
   start: {
     title: 'ابدأ المحادثة',
     hint: 'اختر سؤالاً، أو اكتب رسالتك.',
@@ -34,18 +35,22 @@ export const chat: ArabicTexts<typeof english> = {
     availability: 'السلام عليكم، هل العقار متاح؟',
     visit: 'متى يمكنني معاينة العقار؟',
     sale: 'هل السعر قابل للتفاوض؟',
-    rent: 'ما هي خيارات الدفعات؟',
+    rent: 'على كم دفعة يُسدَّد الإيجار؟',
   },
   safetyTip: 'لا تدفع أي مبلغ قبل معاينة العقار والتحقق من الصك.',
   composer: {
     label: 'الرسالة',
     placeholder: 'اكتب رسالة',
     send: 'إرسال',
-    offline: 'لا يوجد اتصال بالإنترنت. ستبقى رسالتك هنا حتى يعود.',
+    offline: 'لا يوجد اتصال بالإنترنت. ستبقى رسالتك هنا لترسلها لاحقاً.',
     tooLong: 'الرسالة طويلة. اختصرها أو أرسلها على أجزاء.',
   },
   status: { sending: 'جارٍ الإرسال', sent: 'أُرسلت', read: 'قُرئت', failed: 'لم تُرسل' },
-  deleteUnsent: { title: 'حذف هذه الرسالة؟', message: 'لم تُرسل الرسالة، وستفقد نصها.' },
+  deleteUnsent: {
+    title: 'حذف هذه الرسالة؟',
+    message: 'لم تُرسل الرسالة، وستفقد نصها.',
+    confirm: 'حذف الرسالة',
+  },
   readOnly: {
     listing_removed: 'حُذف هذا الإعلان، والمحادثة متاحة للقراءة فقط.',
     user_deleted: 'حذف هذا المستخدم حسابه، والمحادثة متاحة للقراءة فقط.',

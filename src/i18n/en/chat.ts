@@ -19,6 +19,7 @@ export const chat = {
   unreadCount_one: '{{count, number}} unread message',
   unreadCount_other: '{{count, number}} unread messages',
   scrollToLatest: 'Go to the latest message',
+  loadOlder: 'Load earlier messages',
   start: {
     title: 'Start the conversation',
     hint: 'Pick a question, or write your own.',
@@ -41,6 +42,7 @@ export const chat = {
   deleteUnsent: {
     title: 'Delete this message?',
     message: "It hasn't been sent, so its text will be lost.",
+    confirm: 'Delete message',
   },
   readOnly: {
     listing_removed: 'This listing was removed, so the conversation is read-only.',

@@ -39,3 +39,8 @@ export function findFirstMissingSequence({ messages, olderCursor }: MessageHisto
   }
   return expectedSequence;
 }
+
+/** Whether a message up to and including `lastMessage` has yet to be fetched. */
+export function isMissingMessages(history: MessageHistory, lastMessage: Message | null): boolean {
+  return lastMessage !== null && findFirstMissingSequence(history) <= lastMessage.sequence;
+}

@@ -1,9 +1,8 @@
 export const CHAT_KEYS = {
   all: ['chat'],
-  /** What changes with each message, other than the messages themselves. */
-  summaries: ['chat', 'summaries'],
-  conversations: ['chat', 'summaries', 'conversations'],
-  unreadCount: ['chat', 'summaries', 'unreadCount'],
+  conversations: ['chat', 'conversations'],
+  unreadCount: ['chat', 'unreadCount'],
   details: ['chat', 'detail'],
+  idByListing: ['chat', 'idByListing'],
   messages: ['chat', 'messages'],
 };
