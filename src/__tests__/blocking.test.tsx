@@ -1,4 +1,5 @@
-import { screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
 
 import { buildUser } from '@/testing/builders';
 import { mockRoute, NETWORK_FAILURE } from '@/testing/fakeApi';
@@ -20,6 +21,20 @@ it('leaves Details after blocking its advertiser', async () => {
 
   expect(await screen.findByText('User blocked.')).toBeOnTheScreen();
   expect(screen).toHavePathname('/');
+});
+
+it('stays on the next screen when a block succeeds after leaving Details', async () => {
+  const { advertiser, listing } = mockAdvertiser();
+  let respond;
+  mockRoute(`PUT /blocks/${advertiser.id}`, () => new Promise((resolve) => (respond = resolve)));
+  await renderApp(`/listings/${listing.id}`, { user: buildUser() });
+  await confirmBlock('Block advertiser');
+  await act(async () => router.navigate('/account/blocked'));
+
+  await act(async () => respond());
+
+  await screen.findByText('User blocked.');
+  expect(screen).toHavePathname('/account/blocked');
 });
 
 it("replaces an advertiser's listings with the blocked state", async () => {

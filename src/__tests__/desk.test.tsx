@@ -41,6 +41,14 @@ it('filters the queue by status', async () => {
   expect(await screen.findByText('Monday 11 January, 9:30 AM')).toBeOnTheScreen();
 });
 
+it('shows the number of new requests on the Desk tab', async () => {
+  mockRoute('GET /inspections/counts', { submitted: 3, confirmed: 1, assigned: 0, inspected: 0 });
+
+  await renderApp('/profile', { user: coordinator });
+
+  expect(await screen.findByRole('tab', { name: 'Desk', value: { text: '3' } })).toBeOnTheScreen();
+});
+
 it('calls the contact phone', async () => {
   await renderDeskRequest('submitted');
 
@@ -96,6 +104,14 @@ it("requires the engineer's name", async () => {
   await pressByRole('button', 'Assign engineer');
 
   expect(await screen.findByRole('alert')).toHaveTextContent("Enter the engineer's name.");
+});
+
+it('warns when a visit is recorded before its appointment', async () => {
+  await renderDeskRequest('assigned');
+
+  await pressByRole('button', 'Mark as inspected');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/still ahead: Monday 11 January, 9:30 AM/);
 });
 
 describe('report', () => {

@@ -9,6 +9,7 @@ import { UserText } from '@/components/ui/UserText';
 import { useChatFormatters } from '@/hooks/chat/useChatFormatters';
 import { useThreadMessages } from '@/hooks/chat/useMessages';
 import { useListingFormatters } from '@/hooks/listing/useListingFormatters';
+import { formatMessagePreview } from '@/lib/chat/messageLinks';
 import { useChatStore } from '@/store/useChatStore';
 import type { Conversation } from '@/types/api';
 
@@ -26,7 +27,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
 
   const name = formatPartyName(otherParty);
   const title = formatListingTitle(listing);
-  const preview = (draft || message?.text || '').replace(/\s+/g, ' ');
+  const preview = formatMessagePreview(draft || message?.text || '');
   const time = message && formatLastMessageTime(message.sentAt);
   const unreadLabel = isUnread && t('chat.unreadCount', { count: unreadCount });
 

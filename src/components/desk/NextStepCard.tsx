@@ -30,7 +30,7 @@ export function NextStepCard({ inspection }: { inspection: InspectionRequest }) 
     case 'assigned':
       return (
         <StepCard title={t('inspection.desk.visitTitle')}>
-          <VisitForm inspectionId={inspection.id} />
+          <VisitForm inspection={inspection} />
         </StepCard>
       );
     case 'inspected':

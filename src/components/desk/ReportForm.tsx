@@ -22,6 +22,7 @@ export function ReportForm({ inspection }: { inspection: InspectionRequest }) {
   const { t } = useTranslation();
   const { pickReport, upload, fileError } = useUploadReport(inspection.id);
   const { mutate, isPending } = useUpdateInspection(inspection.id);
+  const isSent = inspection.status === 'report_ready';
 
   if (upload) return <UploadProgress {...upload} />;
   if (!inspection.reportUrl) {
@@ -35,17 +36,15 @@ export function ReportForm({ inspection }: { inspection: InspectionRequest }) {
   return (
     <>
       <ReportFileCard inspection={inspection} />
-      {inspection.status === 'inspected' && (
-        <>
-          <Text variant="caption" color="muted">
-            {t('inspection.desk.reportHint')}
-          </Text>
-          <OnlineButton
-            label={t('inspection.desk.sendReport')}
-            isLoading={isPending}
-            onPress={() => mutate({ status: 'report_ready' })}
-          />
-        </>
+      <Text variant="caption" color="muted">
+        {t(isSent ? 'inspection.desk.replacementHint' : 'inspection.desk.reportHint')}
+      </Text>
+      {!isSent && (
+        <OnlineButton
+          label={t('inspection.desk.sendReport')}
+          isLoading={isPending}
+          onPress={() => mutate({ status: 'report_ready' })}
+        />
       )}
       <OnlineButton
         variant="ghost"

@@ -48,7 +48,6 @@ function CancelButton({ inspectionId }: { inspectionId: string }) {
       <OnlineButton
         variant="dangerTint"
         label={t('inspection.cancellation.action')}
-
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet

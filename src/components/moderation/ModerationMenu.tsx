@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
@@ -33,6 +34,7 @@ interface ModerationMenuProps {
 
 export function ModerationMenu({ user, listingId, variant }: ModerationMenuProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const viewer = useSignedInUser();
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -50,7 +52,8 @@ export function ModerationMenu({ user, listingId, variant }: ModerationMenuProps
 
   function handleBlocked(): void {
     closeSheet();
-    if (listingId) navigateBack();
+    // The user can leave the screen before a slow or retried request succeeds.
+    if (listingId && navigation.isFocused()) navigateBack();
   }
 
   function unblockUser(): void {

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import type { AbuseReportForm } from '@/hooks/moderation/useAbuseReportForm';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import type { AbuseReason } from '@/types/api';
 
 const MAX_NOTES_LENGTH = 500;
@@ -15,7 +15,6 @@ const MAX_NOTES_LENGTH = 500;
 /** Asks for the reason first, so that the notes and the button then fit above the keyboard. */
 export function ReportFields({ form, reasons }: { form: AbuseReportForm; reasons: AbuseReason[] }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const { field: reason } = useController({ control: form.control, name: 'reason' });
   const { field: notes, fieldState } = useController({ control: form.control, name: 'notes' });
   const areNotesRequired = reason.value === 'other';
@@ -62,10 +61,9 @@ export function ReportFields({ form, reasons }: { form: AbuseReportForm; reasons
         value={notes.value}
         onChangeText={notes.onChange}
       />
-      <Button
+      <OnlineButton
         label={t('moderation.report.submit')}
         isLoading={form.isSending}
-        isDimmed={!isOnline}
         onPress={form.submitReport}
       />
     </>

@@ -40,9 +40,10 @@ export function useUpdateInspection(
   const { t } = useTranslation();
   return useMutation({
     mutationFn: (changes) => updateInspection(inspectionId, changes),
-    onSuccess: (inspection) => {
+    onSuccess: (inspection, { status }) => {
       cacheInspection(inspection);
-      showToast({ message: t('inspection.desk.saved'), tone: 'success' });
+      const message = t(status ? 'inspection.desk.stepSaved' : 'inspection.desk.saved');
+      showToast({ message, tone: 'success' });
       onSaved?.();
     },
     onError: refetchAfterConflict,

@@ -14,10 +14,14 @@ import type { InspectionRequest, InspectionStatus } from '@/types/api';
 
 const DESK_POLL_INTERVAL_MS = 30_000;
 
+function useIsCoordinator(): boolean {
+  return useSignedInUser()?.role === 'coordinator';
+}
+
 /** A coordinator gets no push for a colleague's step, so a focused Desk screen also polls. */
 function useDeskPollInterval(): number | false {
   const isFocused = useIsFocused();
-  const isCoordinator = useSignedInUser()?.role === 'coordinator';
+  const isCoordinator = useIsCoordinator();
   return isFocused && isCoordinator && DESK_POLL_INTERVAL_MS;
 }
 
@@ -56,11 +60,15 @@ export function useInspectionQueue(status: InspectionStatus): PagedQueryResult<I
   });
 }
 
-/** The number of requests in each open status. */
-export function useInspectionCounts(): UseQueryResult<Partial<Record<InspectionStatus, number>>> {
+/** The number of requests in each open status. Only a coordinator has data. */
+export function useInspectionCounts({ isPolled = true } = {}): UseQueryResult<
+  Partial<Record<InspectionStatus, number>>
+> {
+  const pollInterval = useDeskPollInterval();
   return useQuery({
     queryKey: INSPECTION_KEYS.counts,
     queryFn: fetchInspectionCounts,
-    refetchInterval: useDeskPollInterval(),
+    enabled: useIsCoordinator(),
+    refetchInterval: isPolled && pollInterval,
   });
 }

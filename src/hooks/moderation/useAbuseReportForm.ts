@@ -3,7 +3,6 @@ import { useMutation } from '@tanstack/react-query';
 import { type Control, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { requireOnline } from '@/lib/guards';
 import { createAbuseReport } from '@/services/moderation';
 import type { AbuseReason } from '@/types/api';
 
@@ -32,7 +31,7 @@ export function useAbuseReportForm(target: AbuseReportTarget, onSent: () => void
     },
   });
   const submitForm = handleSubmit(({ reason, notes }) => {
-    if (reason) requireOnline(() => mutate({ ...target, reason, notes }));
+    if (reason) mutate({ ...target, reason, notes });
   });
 
   return { control, isSending: isPending, submitReport: () => void submitForm() };

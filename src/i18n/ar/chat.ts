@@ -54,7 +54,7 @@ export const chat: ArabicTexts<typeof english> = {
   readOnly: {
     listing_removed: 'حُذف هذا الإعلان، والمحادثة متاحة للقراءة فقط.',
     user_deleted: 'حذف هذا المستخدم حسابه، والمحادثة متاحة للقراءة فقط.',
-    user_blocked: 'حظرت هذا المستخدم، ولا يمكنكما تبادل الرسائل.',
+    user_blocked: 'لقد حظرت هذا المستخدم.',
     user_unavailable: 'لا يمكن لهذا المستخدم استقبال الرسائل.',
   },
   notificationChannels: {

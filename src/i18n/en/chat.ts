@@ -35,7 +35,7 @@ export const chat = {
     label: 'Message',
     placeholder: 'Write a message',
     send: 'Send',
-    offline: "You're offline. Your message stays here until you reconnect.",
+    offline: "You're offline. Your message stays here for you to send later.",
     tooLong: 'This message is too long. Shorten it, or send it in parts.',
   },
   status: { sending: 'Sending', sent: 'Sent', read: 'Read', failed: 'Not sent' },
@@ -47,7 +47,7 @@ export const chat = {
   readOnly: {
     listing_removed: 'This listing was removed, so the conversation is read-only.',
     user_deleted: 'This person deleted their account, so the conversation is read-only.',
-    user_blocked: "You blocked this person. You can't message each other.",
+    user_blocked: 'You blocked this person.',
     user_unavailable: "This person can't receive messages.",
   },
   notificationChannels: {

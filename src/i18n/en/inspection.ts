@@ -25,7 +25,7 @@ export const inspection = {
   },
   request: {
     title: 'Request inspection',
-    scheduleTitle: 'When suits you?',
+    scheduleTitle: 'When works for you?',
     date: 'Preferred date',
     dateHint: 'Any day from tomorrow to {{lastDay}}.',
     dateError: 'Choose a day from tomorrow to {{lastDay}}.',
@@ -114,6 +114,7 @@ export const inspection = {
     call: 'Call requester',
     nextStep: 'Next step',
     saved: 'Request saved',
+    stepSaved: 'Saved. The requester was notified.',
     appointmentTitle: 'Set the appointment',
     date: 'Date',
     time: 'Time',
@@ -133,6 +134,7 @@ export const inspection = {
     markInspected: 'Mark as inspected',
     visitConfirmTitle: 'Has the visit taken place?',
     visitConfirmMessage: "The appointment and the engineer can't be changed afterwards.",
+    visitAheadWarning: 'The appointment is still ahead: {{appointment}}.',
     visitConfirm: 'Yes, it has',
     reportTitle: 'Send the report',
     choosePdf: 'Choose PDF',
@@ -141,6 +143,7 @@ export const inspection = {
     uploading: 'Uploading report',
     uploadPercent: '{{value, number}}%',
     reportHint: "The requester can't see it until you send it.",
+    replacementHint: 'The requester has this report, and gets a replacement at once.',
     sendReport: 'Send report',
   },
 };

@@ -26,7 +26,7 @@ export const moderation = {
   },
   block: {
     label: { listing: 'Block advertiser', user: 'Block user' },
-    hint: 'Stop their listings and messages.',
+    hint: 'Hide their listings and stop messages.',
     title: 'Block {{name}}?',
     message:
       "You won't see their listings, and neither of you can message the other. They won't be notified. You can unblock them in Profile.",

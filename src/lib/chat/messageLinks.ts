@@ -2,10 +2,11 @@ import { normalizeDigits } from '@/lib/digits';
 import { normalizePhone } from '@/lib/phone';
 import { isolateLeftToRight } from '@/lib/textDirection';
 
-/** The last character excludes the punctuation of the surrounding sentence. */
-const URL_PATTERN = /https?:\/\/[^\s<>"«»]*[^\s<>"«».,:;!?)،؛؟]/;
+/** Ends before a bidirectional control character, and before the sentence's own punctuation. */
+const URL_PATTERN =
+  /https?:\/\/[^\s<>"«»\u200E\u200F\u202A-\u202E\u2066-\u2069]*[\w/=#\u0621-\u0669-]/;
 /** A number needs its prefix, which a price never has. Only Saudi numbers have a fixed length. */
-const PHONE_PATTERN = /(?:\+966|\b00966|\b0)(?:[ -]?\d){9}\b|\+\d(?:[ -]?\d){7,14}/;
+const PHONE_PATTERN = /(?:\+966|\b00966|\b0)(?:[ \u00A0-]?\d){9}\b|\+\d(?:[ \u00A0-]?\d){7,14}/;
 const LINK_PATTERN = new RegExp(`(${URL_PATTERN.source})|${PHONE_PATTERN.source}`, 'g');
 
 export interface MessageSegment {
@@ -31,6 +32,13 @@ export function splitMessageText(text: string): MessageSegment[] {
     offset = endIndex;
   }
   return [...segments, { text: text.slice(offset) }].filter((segment) => segment.text);
+}
+
+/** `text` on one line, with its links in the order in which a thread shows them. */
+export function formatMessagePreview(text: string): string {
+  return splitMessageText(text.replace(/\s+/g, ' '))
+    .map((segment) => segment.text)
+    .join('');
 }
 
 function buildWebLink(url: string): MessageSegment {

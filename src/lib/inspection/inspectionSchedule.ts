@@ -17,8 +17,12 @@ export function getRiyadhDay(daysAhead: number): string {
   return format(addDays(convertToRiyadhTime(new Date()), daysAhead), 'yyyy-MM-dd');
 }
 
+export function isFutureInstant(instant: string): boolean {
+  return Date.parse(instant) > Date.now();
+}
+
 export function isFutureAppointment({ day, time }: Appointment): boolean {
-  return Date.parse(buildRiyadhInstant(day, time)) > Date.now();
+  return isFutureInstant(buildRiyadhInstant(day, time));
 }
 
 /** The current appointment, or else the requester's preference; tomorrow once that has passed. */

@@ -3,6 +3,8 @@ import { splitMessageText } from '../messageLinks';
 it.each([
   ['الموقع: https://example.com/a?b=1، حياك', ['https://example.com/a?b=1']],
   ['(see http://example.com/فيلا-٢).', ['http://example.com/فيلا-٢']],
+  ['\u2066https://example.com/a\u2069b', ['https://example.com/a']],
+  ['\u202D050\u00A0123\u00A04567\u202C', ['tel:+966501234567']],
   ['رقمي 0501234567', ['tel:+966501234567']],
   ['رقمي٠٥٠ ١٢٣ ٤٥٦٧', ['tel:+966501234567']],
   ['+966 50 123 4567 5 مساءً', ['tel:+966501234567']],
