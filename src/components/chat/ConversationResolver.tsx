@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import type { NavigationProp } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 
+import { UnavailableListingState } from '@/components/details/UnavailableListingState';
 import { QueryView } from '@/components/ui/QueryView';
 import { useConversationId } from '@/hooks/chat/useConversations';
 
@@ -21,7 +22,11 @@ export function ConversationResolver({ listingId }: { listingId: string }) {
   }, [id, navigation]);
 
   return (
-    <QueryView query={query} skeleton={<ThreadSkeleton />}>
+    <QueryView
+      query={query}
+      skeleton={<ThreadSkeleton />}
+      notFoundState={<UnavailableListingState />}
+    >
       {() => <ThreadSkeleton />}
     </QueryView>
   );
