@@ -40,8 +40,8 @@ class Process:
 
     def start(self) -> None:
         """Start the process, and wait until it listens on `port`, if it has one."""
-        # With a process group of its own, kill also reaches its children, such as ffmpeg.
-        self.popen = subprocess.Popen(self.command, process_group=0, **self.popen_options)  # noqa: S603
+        # With a session of its own, kill also reaches its children, such as ffmpeg.
+        self.popen = subprocess.Popen(self.command, start_new_session=True, **self.popen_options)  # noqa: S603
         with ExitStack() as on_failure:
             on_failure.callback(self.kill)
             wait_until(self._is_ready)
