@@ -5,6 +5,7 @@ import { PagedCardList } from '@/components/ui/PagedCardList';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useOwnedListings, useOwnerTotals } from '@/hooks/my-listings/useOwnedListings';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { refetchFirstPage } from '@/lib/pagination';
 import type { Listing } from '@/types/api';
 
 import { DeleteListingSheet } from './DeleteListingSheet';
@@ -20,7 +21,9 @@ interface OwnedListingListProps {
 export function OwnedListingList({ status, draftCards, emptyState }: OwnedListingListProps) {
   const listings = useOwnedListings(status);
   const totals = useOwnerTotals();
-  const refreshProps = usePullToRefresh(() => Promise.all([listings.refetch(), totals.refetch()]));
+  const refreshProps = usePullToRefresh(() =>
+    Promise.all([refetchFirstPage(listings), totals.refetch()]),
+  );
   const [listingToDelete, setListingToDelete] = useState<Listing | null>(null);
   const renderCard = useCallback(
     ({ item }: { item: Listing }) => (

@@ -1,11 +1,6 @@
 import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
-import {
-  buildOwnedListingsKey,
-  dropLaterOwnedPages,
-  OWNER_TOTALS_KEY,
-} from '@/lib/listing/ownedListingCache';
+import { buildOwnedListingsKey, OWNER_TOTALS_KEY } from '@/lib/listing/ownedListingCache';
 import { createCursorOptions, type PagedQueryResult } from '@/lib/pagination';
 import { fetchListingStats, fetchOwnedListings, fetchOwnerTotals } from '@/services/ownedListings';
 import type { Listing, Schemas } from '@/types/api';
@@ -14,8 +9,6 @@ import type { Listing, Schemas } from '@/types/api';
 const COUNTER_OPTIONS = { staleTime: 0 };
 
 export function useOwnedListings(status?: Listing['status']): PagedQueryResult<Listing> {
-  useEffect(() => () => dropLaterOwnedPages(status), [status]);
-
   return useInfiniteQuery({
     queryKey: buildOwnedListingsKey(status),
     ...createCursorOptions((cursor) => fetchOwnedListings({ status, cursor })),

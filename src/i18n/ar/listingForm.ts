@@ -51,7 +51,7 @@ export const listingForm: ArabicTexts<typeof english> = {
     addVideo: 'أضف فيديو',
     videoHint:
       'حتى {{maxVideoSeconds, number}} ثانية و{{maxVideoMegabytes, number}} ميجابايت. صوّر بالطول ليملأ الشاشة.',
-    size: '{{megabytes, number}} ميجابايت',
+    size: '{{megabytes, number}}\u00A0ميجابايت',
     removeVideo: 'إزالة الفيديو',
     removeVideoTitle: 'إزالة هذا الفيديو؟',
     removeVideoMessage: 'إن أضفته مرة أخرى فسيبدأ رفعه من جديد.',

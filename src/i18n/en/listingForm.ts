@@ -48,7 +48,7 @@ export const listingForm = {
     addVideo: 'Add a video',
     videoHint:
       'Up to {{maxVideoSeconds, number}} seconds and {{maxVideoMegabytes, number}} MB. Film upright to fill the screen.',
-    size: '{{megabytes, number}} MB',
+    size: '{{megabytes, number}}\u00A0MB',
     removeVideo: 'Remove the video',
     removeVideoTitle: 'Remove this video?',
     removeVideoMessage: 'If you add it again, its upload starts from the beginning.',

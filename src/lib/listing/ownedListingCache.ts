@@ -5,8 +5,6 @@ import type { Listing, Page } from '@/types/api';
 
 import { updateCachedListing } from './listingCache';
 
-type ListingPages = InfiniteData<Page<Listing>>;
-
 export const LISTED_STATUSES = ['processing', 'active', 'paused'] as const;
 export const OWNED_LISTINGS_KEY = ['listings', 'owned'];
 export const OWNER_TOTALS_KEY = ['listings', 'ownerTotals'];
@@ -21,30 +19,26 @@ function excludeListing(listings: Listing[], excludedListing: Listing): Listing[
 
 function updateOwnedPages(
   status: Listing['status'] | undefined,
-  updateResults: (results: Listing[]) => Listing[],
+  updateResults: (results: Listing[], pageIndex: number) => Listing[],
 ): void {
-  queryClient.setQueryData<ListingPages>(
+  queryClient.setQueryData<InfiniteData<Page<Listing>>>(
     buildOwnedListingsKey(status),
     (data) =>
       data && {
         ...data,
-        pages: data.pages.map((page) => ({ ...page, results: updateResults(page.results) })),
+        pages: data.pages.map((page, index) => ({
+          ...page,
+          results: updateResults(page.results, index),
+        })),
       },
-  );
-}
-
-/** A refetch requests each cached page in turn, and shows nothing new until the last arrives. */
-export function dropLaterOwnedPages(status?: Listing['status']): void {
-  queryClient.setQueryData<ListingPages>(
-    buildOwnedListingsKey(status),
-    (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
   );
 }
 
 /** Shows a listing that was just published without waiting for the list to be fetched again. */
 export function prependOwnedListing(listing: Listing): void {
-  dropLaterOwnedPages();
-  updateOwnedPages(undefined, (results) => [listing, ...excludeListing(results, listing)]);
+  updateOwnedPages(undefined, (results, pageIndex) =>
+    pageIndex === 0 ? [listing, ...excludeListing(results, listing)] : results,
+  );
 }
 
 /**
