@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildListing, buildPage, buildUser } from '@/testing/builders';
 import { mockRoute } from '@/testing/fakeApi';
+import { advanceTime } from '@/testing/feedActions';
 import { pressByRole } from '@/testing/pressByRole';
 import { renderApp } from '@/testing/renderApp';
 
@@ -49,6 +50,18 @@ it('restores an unfavourited listing on Undo', async () => {
 
   expect(await screen.findByText('Villa for sale in Al Narjis')).toBeOnTheScreen();
   expect(putFavourite).toHaveBeenCalledTimes(1);
+});
+
+it('does not refetch the list on Undo', async () => {
+  mockRoute('PUT /favourites/villa');
+  await renderFavourites({ id: 'villa' });
+  await pressByRole('button', 'Remove from favourites');
+  const fetchPage = mockRoute('GET /favourites', buildPage([]));
+
+  await pressByRole('button', 'Undo');
+  await advanceTime();
+
+  expect(fetchPage).not.toHaveBeenCalled();
 });
 
 it('offers no comparison with one available listing', async () => {

@@ -7,6 +7,10 @@ import { flattenPages, loadNextPage, type PagedQueryResult } from '@/lib/paginat
 import { type MapListing, MapListingRow, MapListingRowSkeleton } from './MapListingRow';
 import { MapSheetError } from './MapSheetError';
 
+const INITIAL_ROW_COUNT = 4;
+/** The default of 21 would keep about 120 rows and their photos mounted. */
+const MOUNTED_SCREEN_COUNT = 5;
+
 interface MapListingListProps {
   query: PagedQueryResult<MapListing>;
   emptyState: ReactNode;
@@ -30,6 +34,8 @@ export function MapListingList({ query, emptyState }: MapListingListProps) {
     <BottomSheetFlatList
       data={listings}
       renderItem={renderRow}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={MOUNTED_SCREEN_COUNT}
       onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={0.5}
       ListFooterComponent={query.isFetchingNextPage ? <Spinner className="py-4" /> : null}

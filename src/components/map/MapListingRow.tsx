@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Navigation from 'lucide-react-native/icons/navigation';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -17,7 +18,7 @@ import type { Listing } from '@/types/api';
 
 export type MapListing = Listing & { distanceKm?: number };
 
-export function MapListingRow({ listing }: { listing: MapListing }) {
+export const MapListingRow = memo(function MapListingRow({ listing }: { listing: MapListing }) {
   const { t } = useTranslation();
   const { localizeDigits } = useFormatters();
   const { formatListingLocation, formatListingPrice, formatListingTitle, formatShortTitle } =
@@ -68,7 +69,7 @@ export function MapListingRow({ listing }: { listing: MapListing }) {
       </View>
     </View>
   );
-}
+});
 
 export function MapListingRowSkeleton({ rowCount }: { rowCount: number }) {
   return (

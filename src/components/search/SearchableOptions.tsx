@@ -13,6 +13,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useFormatters } from '@/hooks/useFormatters';
 import { filterByName, type NamedOption } from '@/lib/search/nameSearch';
 
+const MOUNTED_SCREEN_COUNT = 7;
 const LIST_CONTENT_STYLE = { gap: 8, paddingHorizontal: 16, paddingBottom: 16 };
 
 const SKELETON = (
@@ -74,6 +75,7 @@ export function SearchableOptions<Option extends NamedOption>({
         {(options) => (
           <BottomSheetFlatList
             data={filterByName(options, searchText).sort(compareOptions)}
+            windowSize={MOUNTED_SCREEN_COUNT}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={LIST_CONTENT_STYLE}
             ListHeaderComponent={searchText ? null : firstRow}

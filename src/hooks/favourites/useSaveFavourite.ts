@@ -1,10 +1,9 @@
 import { mutationOptions, useMutation } from '@tanstack/react-query';
 
 import { updateCachedListing } from '@/lib/listing/listingCache';
-import { queryClient } from '@/lib/queryClient';
 import { type FavouriteChange, saveFavourite } from '@/services/favourites';
 
-import { FAVOURITES_QUERY_KEY } from './useFavourites';
+import { refreshFavouritesIfMissing } from './useFavourites';
 
 interface PendingChanges {
   changeCount: number;
@@ -36,9 +35,9 @@ const favouriteMutationOptions = mutationOptions({
     cacheFavourite(change);
     return pending;
   },
-  onSuccess: (_data, { isFavourite }, pending) => {
+  onSuccess: (_data, { listingId, isFavourite }, pending) => {
     pending.isFavourite = isFavourite;
-    if (isFavourite) void queryClient.invalidateQueries({ queryKey: FAVOURITES_QUERY_KEY });
+    if (isFavourite) refreshFavouritesIfMissing(listingId);
   },
   onSettled: (_data, _error, { listingId }, pending) => {
     if (!pending) return;
