@@ -52,7 +52,7 @@ export function ZoomablePhoto({ photo }: { photo: Media }) {
   return (
     <GestureDetector gesture={Gesture.Race(doubleTap, Gesture.Simultaneous(pinch, pan))}>
       <View collapsable={false} className="flex-1" onLayout={onLayout}>
-        <Animated.View style={[{ flex: 1 }, animatedStyle]}>
+        <Animated.View testID="zoomable-photo" style={[{ flex: 1 }, animatedStyle]}>
           <MediaStill media={photo} contentFit="contain" />
         </Animated.View>
       </View>

@@ -22,8 +22,8 @@ export function ComparisonColumnHeader({ listing }: { listing: Listing }) {
       className="flex-1"
       onPress={() => router.navigate(`/listings/${listing.id}`)}
     >
-      <View className="gap-1.5 px-1.5">
-        <View>
+      <View className="gap-1.5">
+        <View className="mx-1.5">
           <Photo url={cover?.thumbUrl} blurhash={cover?.blurhash} className="h-28 rounded-tile" />
           <Badge
             tone="gold"
@@ -31,7 +31,7 @@ export function ComparisonColumnHeader({ listing }: { listing: Listing }) {
             className="absolute start-1.5 top-1.5"
           />
         </View>
-        <Text variant="row" weight="bold" align="center" numberOfLines={1}>
+        <Text weight="bold" align="center" numberOfLines={1} adjustsFontSizeToFit>
           {t(`listing.type.${listing.type}`)}
         </Text>
       </View>

@@ -59,7 +59,6 @@ export function UserFavourites() {
           <Button
             variant="secondary"
             size="small"
-            icon={selectedIds ? undefined : Columns2}
             label={t(selectedIds ? 'common.cancel' : 'favourites.compare.title')}
             onPress={toggleSelectionMode}
           />

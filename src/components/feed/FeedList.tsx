@@ -8,7 +8,7 @@ import { useFeedPosition } from '@/hooks/feed/useFeedPosition';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useThemeColors } from '@/hooks/useThemeColors';
-import { flattenPages, type PagedQueryResult } from '@/lib/pagination';
+import { flattenPages, type PagedQueryResult, refetchFirstPage } from '@/lib/pagination';
 import type { Listing } from '@/types/api';
 
 import { FeedCard } from './FeedCard';
@@ -31,7 +31,7 @@ export function FeedList({ query, pageHeight }: FeedListProps) {
   const [isLoaded, setIsLoaded] = useState(false);
   const { listRef, activeIndex, onScroll } = useFeedPosition(listings, pageHeight);
   const { getPlayer, onVideoSettled } = useFeedPlayers(listings, activeIndex);
-  const refreshProps = usePullToRefresh(query.refetch);
+  const refreshProps = usePullToRefresh(() => refetchFirstPage(query));
   const { fetchNextPage, fetchStatus, hasNextPage, isError } = query;
   const isNearEnd = activeIndex >= listings.length - NEXT_PAGE_THRESHOLD_CARDS;
   const needsNextPage = isNearEnd && hasNextPage && fetchStatus === 'idle' && !isError;

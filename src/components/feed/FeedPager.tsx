@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -20,13 +21,15 @@ interface FeedPagerProps {
 export function FeedPager({ query, emptyState }: FeedPagerProps) {
   const { inset } = useScreenBottom();
   const { size, onLayout } = useLayoutSize();
+  const hasListings = Boolean(query.data?.pages[0]?.results.length);
 
   return (
     <ThemeView colorScheme="dark" className="flex-1 bg-navy" style={{ paddingBottom: inset }}>
-      <View className="flex-1" onLayout={onLayout}>
+      {/* The other states stay clear of the header that floats over the pager. */}
+      <View className={clsx('flex-1', !hasListings && 'pt-28')} onLayout={onLayout}>
         <QueryView query={query} skeleton={<FeedSkeleton />}>
-          {({ pages }) =>
-            pages[0]?.results.length ? (
+          {() =>
+            hasListings ? (
               // The list caches the heights of unmounted cards, so a new height needs a new list.
               <FeedList key={size.height} query={query} pageHeight={size.height} />
             ) : (

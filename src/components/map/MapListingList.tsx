@@ -1,7 +1,7 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 
-import { Spinner } from '@/components/ui/Spinner';
+import { NextPageStatus } from '@/components/ui/NextPageStatus';
 import { flattenPages, loadNextPage, type PagedQueryResult } from '@/lib/pagination';
 
 import { type MapListing, MapListingRow, MapListingRowSkeleton } from './MapListingRow';
@@ -38,7 +38,7 @@ export function MapListingList({ query, emptyState }: MapListingListProps) {
       windowSize={MOUNTED_SCREEN_COUNT}
       onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={0.5}
-      ListFooterComponent={query.isFetchingNextPage ? <Spinner className="py-4" /> : null}
+      ListFooterComponent={<NextPageStatus query={query} />}
     />
   );
 }

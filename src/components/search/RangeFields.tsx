@@ -1,9 +1,10 @@
 import type { PropsWithChildren } from 'react';
-import { Controller, useFormContext } from 'react-hook-form';
+import { Controller, useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { FieldError } from '@/components/ui/FieldError';
 import { NumberField } from '@/components/ui/NumberField';
 import { Text } from '@/components/ui/Text';
 import type { NumberInputError } from '@/lib/numberInput';
@@ -24,6 +25,8 @@ interface RangeFieldsProps extends PropsWithChildren {
 export function RangeFields({ range, title, unit, hint, children }: RangeFieldsProps) {
   const { t } = useTranslation();
   const { control } = useFormContext<SearchFormValues>();
+  const { errors } = useFormState({ control });
+  const error = errors[`${range}Min`] ?? errors[`${range}Max`];
 
   return (
     // The unit is in the title because a narrow field needs its whole width for ten digits.
@@ -34,13 +37,13 @@ export function RangeFields({ range, title, unit, hint, children }: RangeFieldsP
             key={bound}
             control={control}
             name={`${range}${suffix}`}
-            render={({ field, fieldState: { error } }) => (
+            render={({ field, fieldState }) => (
               <NumberField
                 ref={field.ref}
                 label={t(`search.${bound}`)}
                 aria-label={t(`search.${range}.${bound}Label`)}
                 placeholder={t('search.noLimit')}
-                error={error && t(`common.${error.message as NumberInputError}`)}
+                isInvalid={fieldState.invalid}
                 className="flex-1"
                 value={field.value}
                 onChangeText={field.onChange}
@@ -50,6 +53,7 @@ export function RangeFields({ range, title, unit, hint, children }: RangeFieldsP
           />
         ))}
       </View>
+      <FieldError message={error && t(`common.${error.message as NumberInputError}`)} />
       {children}
       {hint ? (
         <Text variant="caption" color="muted">

@@ -18,6 +18,8 @@ export interface TextFieldProps extends TextInputProps {
   isLabelHidden?: boolean;
   hint?: string;
   error?: string;
+  /** For a field whose message is shown elsewhere. */
+  isInvalid?: boolean;
   icon?: LucideIcon;
   unit?: string;
   ref?: Ref<TextInput>;
@@ -28,6 +30,7 @@ export function TextField({
   isLabelHidden,
   hint,
   error,
+  isInvalid = Boolean(error),
   icon,
   unit,
   className,
@@ -55,7 +58,7 @@ export function TextField({
         className={clsx(
           'flex-row items-center gap-2 rounded-xl border px-3',
           isFocused ? 'bg-card' : 'bg-field',
-          error ? 'border-danger' : validBorderClassName,
+          isInvalid ? 'border-danger' : validBorderClassName,
         )}
       >
         {icon && <Icon icon={icon} size={18} color="muted" />}
