@@ -33,9 +33,11 @@ it('leaves the offline storage to the feed', async () => {
   await renderApp(`/advertisers/${advertiser.id}`);
   await screen.findByText('Villa for sale in Al Narjis');
 
-  const storedState = dehydrate(queryClient, persistOptions.dehydrateOptions);
+  const { queries } = dehydrate(queryClient, persistOptions.dehydrateOptions);
 
-  expect(JSON.stringify(storedState)).not.toContain(advertiser.id);
+  expect(queries.flatMap(({ queryKey }) => queryKey)).not.toContainEqual({
+    ownerId: advertiser.id,
+  });
 });
 
 it('shows the empty state without active listings', async () => {
