@@ -4,6 +4,7 @@ import {
   getMarkerColors,
   MARKER_FONT_SIZE,
   PIN_HEIGHT,
+  PIN_PADDING,
 } from '@/adapters/map/markerAppearance';
 import { FONT_FAMILIES } from '@/constants/fonts';
 import { type ColorScheme, FLOATING_SHADOW, THEME_COLORS } from '@/constants/theme';
@@ -23,7 +24,7 @@ export function MarkerButton({ marker, colorScheme, locale, onPress }: MarkerBut
   const shape =
     marker.kind === 'cluster' || marker.kind === 'position'
       ? { width: diameter, height: diameter, padding: 0, borderWidth: 2, boxShadow: halo }
-      : { height: PIN_HEIGHT, padding: '0 10px', borderWidth: 1, ...FLOATING_SHADOW };
+      : { height: PIN_HEIGHT, padding: `0 ${PIN_PADDING}px`, borderWidth: 1, ...FLOATING_SHADOW };
 
   return (
     <button

@@ -5,7 +5,12 @@ import { type ComponentProps, useMemo } from 'react';
 import type { ColorScheme } from '@/constants/theme';
 
 import type { MapMarker, MapMarkerKind, MapViewProps } from './MapAdapter';
-import { getCircleRadius, getMarkerColors, MARKER_FONT_SIZE } from './markerAppearance';
+import {
+  getCircleRadius,
+  getMarkerColors,
+  MARKER_FONT_SIZE,
+  PIN_PADDING,
+} from './markerAppearance';
 
 type SourcePressEvent = Parameters<NonNullable<ComponentProps<typeof ShapeSource>['onPress']>>[0];
 type LayerFilter = ComponentProps<typeof SymbolLayer>['filter'];
@@ -24,6 +29,8 @@ const PIN_STYLE: SymbolLayerStyle = {
   ...LABEL_STYLE,
   iconImage: ['get', 'kind'],
   iconTextFit: 'width',
+  // The library's Image declares a `content` box for this, but never passes it to the native view.
+  iconTextFitPadding: [0, PIN_PADDING, 0, PIN_PADDING],
   iconAllowOverlap: true,
   // With a sort key each pill is drawn together with its text, instead of all pills first.
   symbolSortKey: ['get', 'index'],

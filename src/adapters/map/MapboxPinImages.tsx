@@ -10,9 +10,8 @@ const PIN_KINDS = ['pin', 'selectedPin'] as const;
 // iOS pads a snapshot to a multiple of 4, so both dimensions already are one.
 const PILL_WIDTH = 36;
 const PILL_RADIUS = PIN_HEIGHT / 2;
-const TEXT_PADDING = 10;
 
-/** The library scales stretch and content offsets by the screen density on iOS only. */
+/** The library scales stretch offsets by the screen density on iOS only. */
 function convertToImageOffset(offset: number): number {
   return Platform.OS === 'android' ? PixelRatio.getPixelSizeForLayoutSize(offset) : offset;
 }
@@ -27,17 +26,7 @@ export function MapboxPinImages({ colorScheme }: { colorScheme: ColorScheme }) {
       {PIN_KINDS.map((kind) => {
         const { fill, stroke } = getMarkerColors(kind, colorScheme);
         return (
-          <Image
-            key={kind}
-            name={kind}
-            stretchX={[[stretchStart, stretchEnd]]}
-            content={[
-              convertToImageOffset(TEXT_PADDING),
-              convertToImageOffset(1),
-              convertToImageOffset(PILL_WIDTH - TEXT_PADDING),
-              convertToImageOffset(PIN_HEIGHT - 1),
-            ]}
-          >
+          <Image key={kind} name={kind} stretchX={[[stretchStart, stretchEnd]]}>
             <View
               collapsable={false}
               style={{

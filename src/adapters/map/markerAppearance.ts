@@ -4,6 +4,7 @@ import type { MapMarker, MapMarkerKind } from './MapAdapter';
 
 export const MARKER_FONT_SIZE = 13;
 export const PIN_HEIGHT = 28;
+export const PIN_PADDING = 10;
 
 const POSITION_RADIUS = 8;
 const MIN_CLUSTER_RADIUS = 18;

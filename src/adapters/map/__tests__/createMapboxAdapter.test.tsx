@@ -1,6 +1,6 @@
 import '@rnmapbox/maps/setup-jest';
 
-import { Camera, Image, MapView, ShapeSource, StyleURL } from '@rnmapbox/maps';
+import { Camera, Image, MapView, ShapeSource, StyleURL, SymbolLayer } from '@rnmapbox/maps';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { NativeModules, PixelRatio, Platform } from 'react-native';
 
@@ -101,6 +101,13 @@ it('stretches the price pill in pixels on Android and in points on iOS', async (
   await renderMap();
 
   expect(getNativeProps(Image).stretchX).toEqual([[14 * scale, 22 * scale]]);
+});
+
+it('pads the price inside its pill', async () => {
+  await renderMap();
+
+  const pinLayer = screen.UNSAFE_getAllByType(SymbolLayer).find(({ props }) => props.id === 'pins');
+  expect(pinLayer.props.style.iconTextFitPadding).toEqual([0, 10, 0, 10]);
 });
 
 it('reports the nearest of the markers under a press', async () => {
