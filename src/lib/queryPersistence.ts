@@ -4,6 +4,7 @@ import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
 
 import { isInfiniteData, keepFirstPages } from './infiniteData';
 
@@ -32,6 +33,8 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
     serialize: (client) => JSON.stringify(keepRecentFeeds(client)),
   }),
   maxAge: PERSISTED_QUERY_MAX_AGE_MS,
+  // An update may read fields that the previous version did not store.
+  buster: Constants.expoConfig?.version,
   dehydrateOptions: {
     shouldDehydrateQuery: (query) =>
       query.meta?.isPersisted === true && query.state.data !== undefined,
