@@ -78,13 +78,13 @@ describe('PagedList', () => {
     fireEvent(await screen.findByTestId('list'), 'endReached');
   }
 
-  it('offers to load a page that failed', async () => {
+  it('retries a failed page from its footer', async () => {
     await renderFirstPage();
-    await screen.findByRole('button', { name: 'Load more' });
+    await screen.findByRole('button', { name: 'Retry' });
     const listing = buildListing();
     mockRoute('GET /listings', { results: [listing], nextCursor: null });
 
-    await pressByRole('button', 'Load more');
+    await pressByRole('button', 'Retry');
 
     expect(await screen.findByText(listing.id)).toBeOnTheScreen();
   });

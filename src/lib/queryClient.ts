@@ -11,6 +11,8 @@ const queryCache = new QueryCache({
   onError: (error, query) => {
     // A query without data shows its own error state, as does one whose resource is gone.
     if (query.state.data === undefined || hasErrorStatus(error, 404)) return;
+    // A list reports a failed next page in its footer.
+    if (query.state.fetchMeta?.fetchMore) return;
     showErrorToast(error, () => {
       void queryClient.refetchQueries({ queryKey: query.queryKey, exact: true });
     });

@@ -20,9 +20,9 @@ export function NextPageStatus({ query }: { query: PagedQueryResult<unknown> }) 
       </Text>
       {!query.isPaused && (
         <OnlineButton
-          variant="secondary"
+          variant="outline"
           size="small"
-          label={t('common.nextPage.load')}
+          label={t('common.retry')}
           onPress={() => loadNextPage(query)}
         />
       )}

@@ -8,7 +8,7 @@ import { useNavigation } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { type PropsWithChildren, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -39,6 +39,15 @@ interface SheetProps extends SheetVisibility, PropsWithChildren {
  */
 export function Sheet(props: SheetProps) {
   return props.isOpen ? <OpenSheet {...props} /> : null;
+}
+
+/** Keeps VoiceOver from reading the screen behind the sheet. */
+function SheetContainer({ children }: PropsWithChildren) {
+  return (
+    <View accessibilityViewIsModal pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
 }
 
 function SheetBackdrop(props: BottomSheetBackdropProps) {
@@ -87,6 +96,7 @@ function OpenSheet({ title, isTall, hasOwnGestures, onClose, children }: SheetPr
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       enableDynamicSizing={!isTall}
       enableContentPanningGesture={!hasOwnGestures}
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}

@@ -46,7 +46,7 @@ export function ToastHost() {
         <Pressable
           accessible={false}
           onPress={hideToast}
-          className="min-h-14 flex-row items-center gap-3 rounded-2xl border border-border bg-card py-1.5 pe-2 ps-4"
+          className="min-h-14 flex-row items-center gap-3 rounded-2xl border border-outline/60 bg-card py-1.5 pe-2 ps-4"
           style={FLOATING_SHADOW}
         >
           <Icon {...TONE_ICONS[tone]} />

@@ -26,7 +26,6 @@ export const common: ArabicTexts<typeof english> = {
   nextPage: {
     failed: 'تعذّر تحميل البقية.',
     offline: 'سيُحمَّل المزيد عند عودة الاتصال.',
-    load: 'تحميل المزيد',
   },
   tabs: {
     feed: 'الرئيسية',

@@ -84,7 +84,6 @@ export const listingForm: ArabicTexts<typeof english> = {
     hint: 'حرّك الخريطة لوضع الدبوس على عقارك',
     useMyLocation: 'استخدم موقعي',
     approximate: 'موقعك تقريبي. حرّك الخريطة لضبط الدبوس.',
-    openSettings: 'الإعدادات',
     locationFailed: '{{reason}}. حرّك الخريطة لوضع الدبوس.',
     chooseDistrict: 'اختر الحي',
     choose: 'اختر',

@@ -23,7 +23,6 @@ export const common = {
   nextPage: {
     failed: "We couldn't load the rest.",
     offline: 'More will load when your connection returns.',
-    load: 'Load more',
   },
   tabs: {
     feed: 'Feed',

@@ -80,7 +80,6 @@ export const listingForm = {
     hint: 'Move the map to set the pin',
     useMyLocation: 'Use my location',
     approximate: 'Your location is approximate. Move the map to adjust the pin.',
-    openSettings: 'Settings',
     locationFailed: '{{reason}}. Move the map to place the pin.',
     chooseDistrict: 'Choose district',
     choose: 'Choose',
