@@ -38,6 +38,7 @@ it('signs out once the account is deleted', async () => {
 it.each([
   ['the response arrives first', undefined],
   ['the revoked token ends the session first', endSession],
+  ['a retry after a lost response gets 401', buildErrorResponse(401, 'authentication_failed')],
 ])("erases only that user's drafts when %s", async (_case, response) => {
   await openConfirmation(response);
 

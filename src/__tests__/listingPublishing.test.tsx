@@ -34,6 +34,15 @@ describe('publishing', () => {
     await waitFor(() => expect(screen).toHavePathname('/my-listings'));
   });
 
+  it('does not skip Review when Next is tapped twice', async () => {
+    await renderDraft({ step: 'contact' });
+
+    await pressByRole('button', 'Next');
+    await pressByRole('button', 'Publish');
+
+    expect(api.createListing).not.toHaveBeenCalled();
+  });
+
   it('deletes the draft', async () => {
     await renderDraft();
 

@@ -10,6 +10,7 @@ import { useListingForm } from '@/hooks/listing-form/useListingForm';
 import { useIsAddingMedia } from '@/hooks/listing-form/useMediaPicker';
 import { useIsResolvingPinArea } from '@/hooks/listing-form/usePinArea';
 import { useSaveListing } from '@/hooks/listing-form/useSaveListing';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useSuccessEffect } from '@/hooks/useSuccessEffect';
 import { FORM_STEPS, type FormStep } from '@/lib/listing-form/steps';
 import { navigateBack } from '@/lib/navigation';
@@ -27,6 +28,8 @@ import { LocationStep } from './steps/LocationStep';
 import { MediaStep } from './steps/MediaStep';
 import { ReviewStep } from './steps/ReviewStep';
 import type { StepProps } from './steps/StepProps';
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 const STEP_COMPONENTS: Record<FormStep, ComponentType<StepProps>> = {
   basics: BasicsStep,
@@ -57,6 +60,7 @@ export function ListingForm({ initialDraft, serverMedia = [] }: ListingFormProps
   const isAddingMedia = useIsAddingMedia(draft.listingId);
   const isResolvingPinArea = useIsResolvingPinArea();
   const isBusy = saver.isSaving || isAddingMedia || isResolvingPinArea;
+  const isStepNew = useDebouncedValue(step, DOUBLE_TAP_INTERVAL_MS) !== step;
 
   useSuccessEffect({ data: saver.savedListing }, () => {
     if (isEditing) navigateBack();
@@ -102,6 +106,7 @@ export function ListingForm({ initialDraft, serverMedia = [] }: ListingFormProps
                 saver={saver}
                 isEditing={isEditing}
                 isBusy={isBusy}
+                isStepNew={isStepNew}
               />
             }
           />

@@ -13,6 +13,8 @@ interface StepActionsProps {
   saver: ListingSaver;
   isEditing: boolean;
   isBusy: boolean;
+  /** Publish appears where Next was, so it must not take the second tap of a double tap. */
+  isStepNew: boolean;
 }
 
 export function StepActions({
@@ -20,6 +22,7 @@ export function StepActions({
   saver,
   isEditing,
   isBusy,
+  isStepNew,
 }: StepActionsProps) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
@@ -53,6 +56,7 @@ export function StepActions({
         <OnlineButton
           variant="gold"
           label={t(isEditing ? 'listingForm.review.saveChanges' : 'listingForm.review.publish')}
+          disabled={isStepNew}
           isLoading={isBusy}
           className="flex-1"
           onPress={() => saver.submitForm()}
