@@ -10,7 +10,7 @@ import { useOlderMessages } from '@/hooks/chat/useMessages';
 import { useReadTracking } from '@/hooks/chat/useReadTracking';
 import { useThreadScroll } from '@/hooks/chat/useThreadScroll';
 import type { MessageHistory } from '@/lib/chat/messageHistory';
-import type { ThreadMessage } from '@/lib/chat/threadMessages';
+import { getMessagePosition, type ThreadMessage } from '@/lib/chat/threadMessages';
 import type { Conversation } from '@/types/api';
 
 import { MessageRow } from './MessageRow';
@@ -48,8 +48,8 @@ export function MessageList({ conversation, history, messages }: MessageListProp
             {/* As the list's header, the tip would be scrolled out of a short thread. */}
             {index === 0 && hasSafetyTip && <SafetyTip />}
             <MessageRow
-              message={item}
-              previousMessage={messages[index - 1]}
+              {...item}
+              {...getMessagePosition(item, messages[index - 1])}
               isFirstUnread={item.id === firstUnreadId}
               canRetry={!conversation.readOnlyReason}
             />

@@ -1,10 +1,11 @@
 import { clsx } from 'clsx';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useChatFormatters } from '@/hooks/chat/useChatFormatters';
-import { getMessagePosition, type ThreadMessage } from '@/lib/chat/threadMessages';
+import type { MessagePosition, ThreadMessage } from '@/lib/chat/threadMessages';
 
 import { FailedMessageActions } from './FailedMessageActions';
 import { MessageBubble } from './MessageBubble';
@@ -35,16 +36,19 @@ function UnreadSeparator() {
   );
 }
 
-interface MessageRowProps {
-  message: ThreadMessage;
-  previousMessage?: ThreadMessage;
+interface MessageRowProps extends ThreadMessage, MessagePosition {
   isFirstUnread: boolean;
   canRetry: boolean;
 }
 
-export function MessageRow({ message, previousMessage, isFirstUnread, canRetry }: MessageRowProps) {
-  const { isFirstOfDay, isFirstOfGroup } = getMessagePosition(message, previousMessage);
-
+/** Every prop is a primitive, so a new message or a receipt renders only the rows that it changes. */
+export const MessageRow = memo(function MessageRow({
+  isFirstOfDay,
+  isFirstOfGroup,
+  isFirstUnread,
+  canRetry,
+  ...message
+}: MessageRowProps) {
   return (
     <View className={clsx('px-3', isFirstOfGroup ? 'pt-2.5' : 'pt-[3px]')}>
       {isFirstOfDay && <DaySeparator sentAt={message.sentAt} />}
@@ -55,4 +59,4 @@ export function MessageRow({ message, previousMessage, isFirstUnread, canRetry }
       )}
     </View>
   );
-}
+});
