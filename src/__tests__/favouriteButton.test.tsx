@@ -9,6 +9,7 @@ import { mockRoute, NETWORK_FAILURE } from '@/testing/fakeApi';
 import { pressByRole } from '@/testing/pressByRole';
 import { renderInApp } from '@/testing/renderApp';
 import { signInAs } from '@/testing/signInSteps';
+import { advanceTime } from '@/testing/timers';
 
 const ADD_LABEL = 'Add to favourites';
 const REMOVE_LABEL = 'Remove from favourites';
@@ -39,7 +40,7 @@ it('fills the heart and raises likeCount before the server answers', async () =>
 
   await screen.findByRole('button', { name: REMOVE_LABEL });
   expect(findCachedListing(listing.id).likeCount).toBe(4);
-  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  await advanceTime(10_000);
 });
 
 it('sends two quick taps in order', async () => {
@@ -50,7 +51,7 @@ it('sends two quick taps in order', async () => {
   await pressByRole('button', REMOVE_LABEL);
   await screen.findByRole('button', { name: ADD_LABEL });
   expect(deleteFavourite).not.toHaveBeenCalled();
-  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  await advanceTime(10_000);
 
   expect(deleteFavourite).toHaveBeenCalledTimes(1);
 });
@@ -72,7 +73,7 @@ it('rolls back to the saved state after two failed taps', async () => {
 
   await pressByRole('button', ADD_LABEL);
   await pressByRole('button', REMOVE_LABEL);
-  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  await advanceTime(10_000);
 
   expect(findCachedListing(listing.id)).toEqual(listing);
 });

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildPage, buildUser } from '@/testing/builders';
@@ -8,6 +8,7 @@ import { buildInspection } from '@/testing/inspectionBuilders';
 import { mockInspectionWrite } from '@/testing/inspectionRoutes';
 import { pressByRole } from '@/testing/pressByRole';
 import { renderApp } from '@/testing/renderApp';
+import { advanceTime } from '@/testing/timers';
 
 async function renderStatusPage(inspection) {
   mockRoute(`GET /inspections/${inspection.id}`, inspection);
@@ -44,7 +45,7 @@ describe('status page', () => {
     await renderStatusPage(inspection);
     await acceptSocket();
     // Completes the refetch that every new connection schedules.
-    await act(() => jest.advanceTimersByTimeAsync(5_000));
+    await advanceTime(5_000);
     mockRoute(`GET ${path}`, buildInspection('confirmed'));
 
     await receiveFrame('notification:new', {

@@ -8,6 +8,7 @@ import { buildErrorResponse, mockRoute } from '@/testing/fakeApi';
 import { createFakeMap, getFakeMapProps, moveFakeMap } from '@/testing/fakeMap';
 import { buildCluster, mockCityRoutes } from '@/testing/geoBuilders';
 import { renderApp } from '@/testing/renderApp';
+import { advanceTime } from '@/testing/timers';
 
 const UNAVAILABLE_MESSAGE = "The map isn't available right now";
 const villa = buildListing({ priceSar: 1_250_000 });
@@ -151,11 +152,11 @@ describe('visible area', () => {
     );
     replaceFilter({ type: ['shop'] });
     await renderApp('/map');
-    await act(() => jest.advanceTimersByTimeAsync(1_000));
+    await advanceTime(1_000);
     const { camera } = getFakeMapProps();
 
     fireEvent.press(await findButton('Remove filter: Shop'));
-    await act(() => jest.advanceTimersByTimeAsync(5_000));
+    await advanceTime(5_000);
 
     expect(getFakeMapProps().camera).toBe(camera);
   });
@@ -166,7 +167,7 @@ describe('visible area', () => {
     onlineManager.setOnline(false);
 
     await renderApp('/map');
-    await act(() => jest.advanceTimersByTimeAsync(1_000));
+    await advanceTime(1_000);
 
     expect(handler).not.toHaveBeenCalled();
   });
@@ -218,7 +219,7 @@ describe('tiles', () => {
   it('reports a map that never loads', async () => {
     await renderApp('/map', { adapters: { map: createFakeMap({ isLoading: true }) } });
 
-    await act(() => jest.advanceTimersByTimeAsync(MAP_LOAD_TIMEOUT_MS));
+    await advanceTime(MAP_LOAD_TIMEOUT_MS);
 
     expect(screen.getByText(UNAVAILABLE_MESSAGE)).toBeOnTheScreen();
   });

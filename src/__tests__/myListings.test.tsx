@@ -7,6 +7,7 @@ import { buildListing, buildPage, buildPhoto, buildUser } from '@/testing/builde
 import { buildErrorResponse, mockRoute } from '@/testing/fakeApi';
 import { pressByRole } from '@/testing/pressByRole';
 import { renderApp } from '@/testing/renderApp';
+import { advanceTime } from '@/testing/timers';
 
 const user = buildUser();
 const TITLE = 'Villa for sale in Al Narjis';
@@ -62,7 +63,7 @@ it('offers Retry instead of the empty state when the list fails to load', async 
   mockRoute('GET /me/listings', buildErrorResponse(500, 'server_error'));
   await renderApp('/my-listings', { user });
 
-  await act(() => jest.advanceTimersByTimeAsync(2_000));
+  await advanceTime(2_000);
 
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
@@ -142,7 +143,7 @@ it('sends no Pause request while offline', async () => {
   act(() => onlineManager.setOnline(false));
 
   await pressByRole('button', 'Pause');
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await advanceTime(0);
 
   expect(patchHandler).not.toHaveBeenCalled();
 });
@@ -188,7 +189,7 @@ describe('a processing listing', () => {
       status: 'active',
       media: [buildPhoto()],
     });
-    await act(() => jest.advanceTimersByTimeAsync(3_000));
+    await advanceTime(3_000);
 
     expect(await screen.findByRole('link', { name: /Active$/ })).toBeOnTheScreen();
   });
@@ -200,7 +201,7 @@ describe('a processing listing', () => {
     await renderMyListings(listing);
     await screen.findByText(TITLE);
 
-    await act(() => jest.advanceTimersByTimeAsync(10_000));
+    await advanceTime(10_000);
 
     expect(detailHandler).not.toHaveBeenCalled();
   });

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPage, buildUser } from '@/testing/builders';
 import { buildErrorResponse, mockRoute, NETWORK_FAILURE } from '@/testing/fakeApi';
 import { pressByRole } from '@/testing/pressByRole';
 import { renderApp } from '@/testing/renderApp';
 import { enterCode, ISSUED_TOKEN, signInAs, submitPhone } from '@/testing/signInSteps';
+import { advanceTime } from '@/testing/timers';
 
 let requestCode;
 
@@ -112,13 +113,13 @@ describe('code', () => {
   });
 
   it('offers no resend during the countdown', async () => {
-    await act(() => jest.advanceTimersByTimeAsync(58_000));
+    await advanceTime(58_000);
 
     expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
   });
 
   it('restarts the countdown after a resend', async () => {
-    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    await advanceTime(60_000);
 
     await pressByRole('button', 'Send a new code');
 

@@ -3,7 +3,7 @@ import { normalizeInput } from './input';
 export type NumberInputError = 'invalidNumber' | 'ambiguousNumber';
 
 /** `value` is null for empty input and for an error; `error` is a key of the `common` texts. */
-export interface ParsedNumber {
+interface ParsedNumber {
   value: number | null;
   error?: NumberInputError;
 }

@@ -1,8 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useEffect, useEffectEvent } from 'react';
 import { Pressable, Text, View } from 'react-native';
 
 import { CAMERA_DEBOUNCE_MS } from '@/hooks/map/useMapCamera';
+
+import { advanceTime } from './timers';
 
 /** A map whose markers are buttons. Unless `isLoading`, it loads as soon as it mounts. */
 export function createFakeMap({ isConfigured = true, isLoading = false } = {}) {
@@ -38,5 +40,5 @@ export function getFakeMapProps() {
 /** Pans the map to `center`, and waits until it is at rest. */
 export async function moveFakeMap(center, zoom = getFakeMapProps().camera.zoom) {
   getFakeMapProps().onCameraChange({ center, zoom });
-  await act(() => jest.advanceTimersByTimeAsync(CAMERA_DEBOUNCE_MS));
+  await advanceTime(CAMERA_DEBOUNCE_MS);
 }

@@ -1,6 +1,6 @@
 import { mockRoute } from './fakeApi';
 
-export const RIYADH = {
+const RIYADH = {
   id: 'riyadh',
   nameAr: 'الرياض',
   nameEn: 'Riyadh',

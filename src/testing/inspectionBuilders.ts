@@ -5,7 +5,7 @@ import { buildListing, buildUser } from './builders';
 /** 01:00 on Sunday 10 January in Riyadh, while it is still 9 January in UTC. */
 export const CURRENT_TIME = Date.parse('2027-01-09T22:00:00Z');
 /** 09:30 on Monday 11 January in Riyadh. */
-export const APPOINTMENT = '2027-01-11T09:30:00+03:00';
+const APPOINTMENT = '2027-01-11T09:30:00+03:00';
 
 export function buildHistoryEntry(status, overrides = {}) {
   const confirmedAt = ['submitted', 'cancelled'].includes(status) ? null : APPOINTMENT;

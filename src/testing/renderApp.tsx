@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, renderRouter } from 'expo-router/testing-library';
+import { renderRouter } from 'expo-router/testing-library';
 
 import { AdaptersContext } from '@/adapters/AdaptersContext';
 import { useSettingsStore } from '@/store/useSettingsStore';
 
 import { createFakeAdapters } from './fakeAdapters';
 import { mockRoute } from './fakeApi';
+import { advanceTime } from './timers';
 
 export const TEST_TOKEN = 'test-token';
 
@@ -32,7 +33,7 @@ export async function renderApp(
       wrapper: ({ children }) => <AdaptersContext value={adapters}>{children}</AdaptersContext>,
     },
   );
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await advanceTime(0);
   return { adapters };
 }
 

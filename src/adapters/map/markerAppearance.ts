@@ -9,7 +9,7 @@ export const PIN_PADDING = 10;
 const POSITION_RADIUS = 8;
 const MIN_CLUSTER_RADIUS = 18;
 
-export interface MarkerColors {
+interface MarkerColors {
   fill: string;
   stroke: string;
   text: string;

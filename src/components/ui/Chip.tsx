@@ -8,7 +8,7 @@ import { Icon } from './Icon';
 import { PressableScale, type PressableScaleProps } from './PressableScale';
 import { Text } from './Text';
 
-export interface ChipProps extends Omit<PressableScaleProps, 'children'> {
+interface ChipProps extends Omit<PressableScaleProps, 'children'> {
   label: string;
   /** How many items the chip selects. */
   count?: number;

@@ -19,7 +19,7 @@ export const LISTING_FIELD_NAMES = [
   'adLicenseNumber',
 ] as const;
 
-export type ListingFieldName = (typeof LISTING_FIELD_NAMES)[number];
+type ListingFieldName = (typeof LISTING_FIELD_NAMES)[number];
 
 /** The display text of each field, or null where the field does not apply. */
 type ListingFieldTexts = Record<ListingFieldName, string | null>;

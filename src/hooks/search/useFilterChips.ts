@@ -8,7 +8,7 @@ import {
   toggleValue,
 } from '@/lib/search/listingFilter';
 
-export interface FilterChip {
+interface FilterChip {
   id: string;
   label: string;
   /** The change to the filter that removes this chip. */

@@ -9,7 +9,7 @@ const URL_PATTERN =
 const PHONE_PATTERN = /(?:\+966|\b00966|\b0)(?:[ \u00A0-]?\d){9}\b|\+\d(?:[ \u00A0-]?\d){7,14}/;
 const LINK_PATTERN = new RegExp(`(${URL_PATTERN.source})|${PHONE_PATTERN.source}`, 'g');
 
-export interface MessageSegment {
+interface MessageSegment {
   text: string;
   url?: string;
 }

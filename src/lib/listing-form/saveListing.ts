@@ -5,7 +5,7 @@ import { registerUploads } from '../uploads/synchronization';
 import type { ListingFields } from './schema';
 import { type EditBaseline, getChangedFields } from './values';
 
-export interface SaveRequest {
+interface SaveRequest {
   listingId: string;
   fields: ListingFields;
   editBaseline: EditBaseline | null;
