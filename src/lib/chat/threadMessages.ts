@@ -13,7 +13,7 @@ export interface ThreadMessage extends Pick<Message, 'id' | 'conversationId' | '
   status: DeliveryStatus | null;
 }
 
-interface MessagePosition {
+export interface MessagePosition {
   isFirstOfDay: boolean;
   /** A group is a run of messages that one party sent in quick succession. */
   isFirstOfGroup: boolean;
