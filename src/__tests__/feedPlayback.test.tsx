@@ -14,6 +14,7 @@ import {
   advanceTime,
   buildVideoListings,
   emitPlayerEvent,
+  emitScrollEvent,
   getPlayingPlayer,
   listLoadedUrls,
   listPlayingUrls,
@@ -51,6 +52,35 @@ describe('players', () => {
       expect(listPlayingUrls()).toEqual([urls[index]]);
       expect(listPlayers()).toHaveLength(3);
     }
+  });
+
+  it('switches to the preloaded video before the swipe renders', async () => {
+    await emitPlayerEvent('firstFrame');
+
+    // React renders when the outermost act() returns.
+    act(() => {
+      emitScrollEvent(1);
+
+      expect(listPlayingUrls()).toEqual([urls[1]]);
+    });
+    await advanceTime();
+  });
+
+  it('resumes the video when a swipe is reversed before it renders', async () => {
+    await emitPlayerEvent('firstFrame');
+
+    act(() => [1, 0].forEach(emitScrollEvent));
+
+    expect(listPlayingUrls()).toEqual([urls[0]]);
+  });
+
+  it('starts no video when the list scrolls in the background', async () => {
+    await emitPlayerEvent('firstFrame');
+    act(() => focusManager.setFocused(false));
+
+    await scrollToCard(1);
+
+    expect(listPlayingUrls()).toEqual([]);
   });
 
   it('mounts only the active video view on Android', async () => {
@@ -157,6 +187,15 @@ describe('failure', () => {
 
     expect(listPlayingUrls()).toEqual([urls[0]]);
     expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
+  it('leaves a failed video paused when a swipe returns to it', async () => {
+    await emitPlayerEvent('statusChange', { status: 'error' });
+    await scrollToCard(1);
+
+    await scrollToCard(0);
+
+    expect(listPlayingUrls()).toEqual([]);
   });
 
   it('offers Retry when loading times out', async () => {

@@ -6,6 +6,7 @@ import {
   advanceTime,
   buildVideoListings,
   emitPlaybackTimes,
+  mockFullPageCards,
   renderFeed,
   scrollToCard,
 } from '@/testing/feedActions';
@@ -49,6 +50,22 @@ describe('a photo card', () => {
     await advanceTime(5_000);
 
     expect(recordView).not.toHaveBeenCalled();
+  });
+
+  it('records a view for its own listing after it is recycled', async () => {
+    const listings = Array.from({ length: 10 }, () => buildListing());
+    const viewRoutes = listings.map(({ id }) => mockRoute(`POST /listings/${id}/view`));
+    const layoutSpy = mockFullPageCards();
+    await renderFeed(listings);
+    const initialCards = screen.getAllByTestId('feed-card', { includeHiddenElements: true });
+
+    for (let index = 1; index <= 8; index++) await scrollToCard(index);
+    await advanceTime(2_000);
+    layoutSpy.mockRestore();
+
+    const viewCounts = viewRoutes.map((recordView) => recordView.mock.calls.length);
+    expect(initialCards.includes(screen.getByTestId('feed-card'))).toBe(true);
+    expect(viewCounts).toEqual([0, 0, 0, 0, 0, 0, 0, 0, 1, 0]);
   });
 
   it('shows no error when the view request fails', async () => {

@@ -10,6 +10,8 @@ const SEEK_GRACE_PERIOD_MS = 2_000;
 interface PlaybackState {
   /** Shared by every player. Not persisted, so that a launch is always silent. */
   isMuted: boolean;
+  /** The video of the card that a feed last scrolled to. It changes before the feed renders. */
+  scrolledVideoId: string | undefined;
   /** This and the following are in milliseconds since the epoch. */
   seekedAt: number;
   stalledAt: number;
@@ -18,6 +20,7 @@ interface PlaybackState {
 
 export const usePlaybackStore = create<PlaybackState>()(() => ({
   isMuted: true,
+  scrolledVideoId: undefined,
   seekedAt: 0,
   stalledAt: 0,
   stallExpiresAt: 0,
@@ -25,6 +28,10 @@ export const usePlaybackStore = create<PlaybackState>()(() => ({
 
 export function toggleSound(): void {
   usePlaybackStore.setState(({ isMuted }) => ({ isMuted: !isMuted }));
+}
+
+export function recordScrolledVideo(scrolledVideoId: string | undefined): void {
+  usePlaybackStore.setState({ scrolledVideoId });
 }
 
 export function recordSeek(): void {

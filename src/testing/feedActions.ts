@@ -24,7 +24,18 @@ export async function renderFeed(listings, options = {}) {
   return app;
 }
 
-export async function scrollToCard(index) {
+/** Measures each row as one page, so that the list recycles cards. The default height is 100. */
+export function mockFullPageCards() {
+  const { width, height } = Dimensions.get('window');
+  const measureLayout = jest.requireMock(
+    '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+  );
+  return jest
+    .spyOn(measureLayout, 'measureItemLayout')
+    .mockReturnValue({ x: 0, y: 0, width, height });
+}
+
+export function emitScrollEvent(index) {
   const { width, height } = Dimensions.get('window');
   fireEvent.scroll(screen.getByTestId('feed-list'), {
     nativeEvent: {
@@ -33,6 +44,10 @@ export async function scrollToCard(index) {
       layoutMeasurement: { width, height },
     },
   });
+}
+
+export async function scrollToCard(index) {
+  emitScrollEvent(index);
   await advanceTime();
 }
 

@@ -11,7 +11,7 @@ import { useThemeColors } from '@/hooks/useThemeColors';
 import { flattenPages, type PagedQueryResult, refetchFirstPage } from '@/lib/pagination';
 import type { Listing } from '@/types/api';
 
-import { FeedCard } from './FeedCard';
+import { FeedCell } from './FeedCell';
 import { FeedFooter } from './FeedFooter';
 
 const NEXT_PAGE_THRESHOLD_CARDS = 4;
@@ -47,10 +47,13 @@ export function FeedList({ query, pageHeight }: FeedListProps) {
       aria-hidden={activeIndex < listings.length}
       style={{ height: pageHeight }}
     >
-      <FeedFooter
-        query={query}
-        onBackToTop={() => listRef.current?.scrollToOffset({ offset: 0, animated: false })}
-      />
+      {/* Its skeleton would otherwise animate off screen, and render again on each swipe. */}
+      {activeIndex >= listings.length - 1 && (
+        <FeedFooter
+          query={query}
+          onBackToTop={() => listRef.current?.scrollToOffset({ offset: 0, animated: false })}
+        />
+      )}
     </View>
   );
 
@@ -61,11 +64,12 @@ export function FeedList({ query, pageHeight }: FeedListProps) {
       data={listings}
       keyExtractor={(listing) => listing.id}
       renderItem={({ item, index }) => (
-        <FeedCard
+        <FeedCell
           listing={item}
           height={pageHeight}
           player={getPlayer(index)}
           isActive={isScreenVisible && index === activeIndex}
+          isDeferred={Math.abs(index - activeIndex) > 1}
           onVideoSettled={onVideoSettled}
         />
       )}

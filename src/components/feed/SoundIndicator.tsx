@@ -1,6 +1,6 @@
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   ReduceMotion,
@@ -17,7 +17,7 @@ import { usePlaybackStore } from '@/store/usePlaybackStore';
 const VISIBLE_DURATION_MS = 600;
 
 /** Appears briefly when the sound is switched on or off. */
-export function SoundIndicator() {
+export const SoundIndicator = memo(function SoundIndicator() {
   const isMuted = usePlaybackStore((playback) => playback.isMuted);
   const opacity = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -39,4 +39,4 @@ export function SoundIndicator() {
       </CenteredIndicator>
     </Animated.View>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Photo } from '@/components/ui/Photo';
@@ -6,8 +7,13 @@ import type { Media } from '@/types/api';
 
 export type MediaFit = 'cover' | 'contain';
 
+interface MediaStillProps {
+  media: Media;
+  contentFit: MediaFit;
+}
+
 /** A photo or a video's poster that fills its parent. Contained media lies over its blurhash. */
-export function MediaStill({ media, contentFit }: { media: Media; contentFit: MediaFit }) {
+export const MediaStill = memo(function MediaStill({ media, contentFit }: MediaStillProps) {
   const { kind, url, thumbUrl, blurhash } = media;
   const isContained = contentFit === 'contain';
 
@@ -24,4 +30,4 @@ export function MediaStill({ media, contentFit }: { media: Media; contentFit: Me
       />
     </View>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
 
 /** An eased ramp: a linear one leaves a visible band where it ends. */
 const COLORS = [
@@ -12,8 +13,13 @@ const LOCATIONS = [0, 0.32, 0.56, 0.8, 1] as const;
 const TOP = { x: 0, y: 0 };
 const BOTTOM = { x: 0, y: 1 };
 
+interface ScrimProps {
+  edge: 'top' | 'bottom';
+  height: number;
+}
+
 /** Darkens one edge of a photo or video, so that white text stays legible over it. */
-export function Scrim({ edge, height }: { edge: 'top' | 'bottom'; height: number }) {
+export const Scrim = memo(function Scrim({ edge, height }: ScrimProps) {
   return (
     <LinearGradient
       colors={COLORS}
@@ -23,4 +29,4 @@ export function Scrim({ edge, height }: { edge: 'top' | 'bottom'; height: number
       style={{ position: 'absolute', [edge]: 0, width: '100%', height, pointerEvents: 'none' }}
     />
   );
-}
+});

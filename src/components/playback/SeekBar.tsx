@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import { useEventListener } from 'expo';
 import type { VideoPlayer } from 'expo-video';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -23,8 +23,13 @@ const PROGRESS_TIMING = { duration: TIME_UPDATE_INTERVAL_SECONDS * 1000, easing:
 const ACCESSIBILITY_STEP = 0.1;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
+interface SeekBarProps {
+  player: VideoPlayer;
+  durationS: number;
+}
+
 /** A progress line at the bottom of its parent. A timeline runs left to right in Arabic too. */
-export function SeekBar({ player, durationS }: { player: VideoPlayer; durationS: number }) {
+export const SeekBar = memo(function SeekBar({ player, durationS }: SeekBarProps) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const { size, onLayout } = useLayoutSize();
@@ -98,4 +103,4 @@ export function SeekBar({ player, durationS }: { player: VideoPlayer; durationS:
       </GestureDetector>
     </DirectionView>
   );
-}
+});

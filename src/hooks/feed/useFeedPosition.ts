@@ -3,6 +3,9 @@ import { useScrollToTop } from 'expo-router';
 import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
+import { getListingVideo } from '@/lib/listing/listingMedia';
+import { recordScrolledVideo } from '@/store/usePlaybackStore';
 import type { Listing } from '@/types/api';
 
 interface FeedPosition {
@@ -14,6 +17,7 @@ interface FeedPosition {
 
 /** Tracks the visible page, and keeps its listing on screen when a refetch shifts the list. */
 export function useFeedPosition(listings: Listing[], pageHeight: number): FeedPosition {
+  const isScreenVisible = useIsScreenVisible();
   const listRef = useRef<FlashListRef<Listing>>(null);
   const [activeIndex, setActiveIndex] = useState(0);
   const [previousListings, setPreviousListings] = useState(listings);
@@ -35,10 +39,13 @@ export function useFeedPosition(listings: Listing[], pageHeight: number): FeedPo
   );
   useEffect(() => alignActivePage(), [shiftCount]);
 
-  return {
-    listRef,
-    activeIndex,
-    onScroll: ({ nativeEvent }) =>
-      setActiveIndex(Math.max(0, Math.round(nativeEvent.contentOffset.y / pageHeight))),
-  };
+  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const index = Math.max(0, Math.round(nativeEvent.contentOffset.y / pageHeight));
+    const listing = listings[index];
+    // A refetch can scroll a hidden list, which must not start or pause any player.
+    if (isScreenVisible) recordScrolledVideo(listing && getListingVideo(listing)?.id);
+    setActiveIndex(index);
+  }
+
+  return { listRef, activeIndex, onScroll };
 }

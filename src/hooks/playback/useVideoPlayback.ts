@@ -41,6 +41,15 @@ export function useVideoPlayback(
     if (isAttached) updatePlayer(player, { isPlaying, isMuted });
   }, [player, isAttached, isPlaying, isMuted]);
 
+  // A swipe switches the players inside its scroll event; `shouldPlay` follows one render later.
+  useEffect(() => {
+    if (!isAttached || hasFailed) return;
+    return usePlaybackStore.subscribe(({ scrolledVideoId }, previousPlayback) => {
+      if (scrolledVideoId === previousPlayback.scrolledVideoId) return;
+      updatePlayer(player, { isPlaying: scrolledVideoId === video.id, isMuted });
+    });
+  }, [player, video.id, isAttached, hasFailed, isMuted]);
+
   const stallThresholdMs = hasFirstFrame ? REBUFFER_STALL_THRESHOLD_MS : START_STALL_THRESHOLD_MS;
   useTimeout(isWaiting, stallThresholdMs, () => {
     recordStall();
