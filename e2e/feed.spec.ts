@@ -22,7 +22,7 @@ async function expectPlaying(page: Page, { media: [video] }: Listing) {
   await expect.poll(() => listPlayingUrls(page)).toEqual([renditionPattern]);
 }
 
-test('an empty feed prompts a guest to add a property', async ({ openApp }) => {
+test('acceptance 1: an empty feed prompts a guest to add a property', async ({ openApp }) => {
   const page = await openApp();
 
   await page.getByRole('button', { name: 'Add your property' }).click();
@@ -30,7 +30,7 @@ test('an empty feed prompts a guest to add a property', async ({ openApp }) => {
   await expect(page).toHaveURL(/sign-in/);
 });
 
-test('two views by one user within 24 hours count once', async ({ openApp }) => {
+test('acceptance 8: two views by one user within 24 hours count once', async ({ openApp }) => {
   const seeker = await createUser();
   const listing = await createListing(await createUser(), { mediaPaths });
 

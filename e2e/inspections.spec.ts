@@ -36,7 +36,7 @@ async function createConfirmedInspection() {
   return { id, requester, coordinator };
 }
 
-test('acceptance check 10: a confirmation shows both steps and is pushed', async ({ openApp }) => {
+test('acceptance 10: a confirmation shows both steps and is pushed', async ({ openApp }) => {
   const listing = await createListing(await createUser());
   const page = await openApp({ user: await createUser(), path: `/listings/${listing.id}` });
   await clickButton(page, 'Request inspection');
@@ -52,7 +52,7 @@ test('acceptance check 10: a confirmation shows both steps and is pushed', async
   await expectCurrentStep(page, 'Confirmed');
 });
 
-test('acceptance check 11: an assigned request cannot be cancelled', async ({ openApp }) => {
+test('acceptance 11: an assigned request cannot be cancelled', async ({ openApp }) => {
   const { id, requester, coordinator } = await createConfirmedInspection();
   const page = await openApp({ user: requester, path: `/inspections/${id}` });
   const cancelButton = page.getByRole('button', { name: 'Cancel request' });

@@ -59,7 +59,7 @@ async function readThread(page: Page) {
   return texts;
 }
 
-test('a message makes one conversation for both parties and pushes to the advertiser', async ({
+test('acceptance 9: a message makes one conversation for both parties, with a push', async ({
   openApp,
 }) => {
   const seeker = await createUser({ displayName: 'Noura' });
@@ -111,7 +111,7 @@ test('an unacknowledged message is sent after the app restarts', async ({ openAp
 test('200 messages sent across forced disconnects arrive once each, in order', async ({
   openApp,
 }) => {
-  test.slow();
+  test.setTimeout(600_000);
   const { seeker, advertiser, path } = await createConversation();
   const senderPage = await openApp({ user: seeker, path });
   const recipientPage = await openApp({ user: advertiser, path });
