@@ -2,6 +2,7 @@ from collections.abc import Mapping
 from functools import lru_cache
 from typing import Any
 
+import orjson
 from rest_framework.renderers import JSONRenderer
 
 CONTAINER_TYPES = (dict, list, tuple)
@@ -16,14 +17,23 @@ class CamelCaseJSONRenderer(JSONRenderer):
         accepted_media_type: str | None = None,
         renderer_context: Mapping[str, Any] | None = None,
     ) -> bytes:
-        return super().render(camelize_keys(data), accepted_media_type, renderer_context)
+        if data is None:
+            return b""
+        # DRF's encoder formats datetimes, and the types that orjson does not support.
+        return orjson.dumps(
+            camelize_keys(data), self.encoder_class().default, orjson.OPT_PASSTHROUGH_DATETIME
+        )
 
 
 def camelize_keys(data: Any) -> Any:
     if not isinstance(data, CONTAINER_TYPES):
         return data
     if isinstance(data, dict):
-        return {_camelize_key(key): camelize_keys(value) for key, value in data.items()}
+        # Most values are scalars, for which the type check is cheaper than a recursive call.
+        return {
+            _camelize_key(key): camelize_keys(item) if isinstance(item, CONTAINER_TYPES) else item
+            for key, item in data.items()
+        }
     return [camelize_keys(item) for item in data]
 
 

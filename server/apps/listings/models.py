@@ -1,3 +1,5 @@
+from collections.abc import Sequence
+
 from django.db import models
 from django.db.models import Case, Q, When
 from django.db.models.functions import Cast
@@ -13,6 +15,7 @@ from apps.listings.indexes import SEARCH_INDEXES
 from apps.listings.limits import MAX_AD_LICENSE_NUMBER_LENGTH, MAX_DESCRIPTION_LENGTH
 from apps.listings.querysets import ListingQuerySet
 from apps.media.models import Media, MediaKind, MediaState
+from apps.media.rows import MediaRow, fetch_media_rows
 
 __all__ = [
     "Favourite",
@@ -98,16 +101,21 @@ class Listing(UUIDModel):
         return f"{self.get_type_display()} for {self.purpose} in {self.district_id}"
 
     @cached_property
-    def cover_photos(self) -> list[Media]:
+    def media_rows(self) -> list[MediaRow]:
+        """All media, for display. ListingQuerySet.fetch_in_order sets it for a whole page."""
+        return fetch_media_rows([self.id])[self.id]
+
+    @cached_property
+    def cover_photos(self) -> Sequence[Media | MediaRow]:
         """The first ready photo, if any. ListingQuerySet.with_summary prefetches this list."""
         return [media for media in self.get_ready_media() if media.kind == MediaKind.PHOTO][:1]
 
     @property
-    def cover(self) -> Media | None:
+    def cover(self) -> Media | MediaRow | None:
         return next(iter(self.cover_photos), None)
 
-    def get_ready_media(self) -> list[Media]:
-        return [media for media in self.media.all() if media.state == MediaState.READY]
+    def get_ready_media(self) -> list[MediaRow]:
+        return [media for media in self.media_rows if media.state == MediaState.READY]
 
 
 class Favourite(models.Model):

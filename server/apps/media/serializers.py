@@ -11,6 +11,7 @@ from apps.media.errors import MediaErrorCode
 from apps.media.limits import MAX_PHOTO_BYTES, MAX_VIDEO_BYTES
 from apps.media.models import Media, MediaKind, MediaState
 from apps.media.renditions import output
+from apps.media.rows import MediaRow
 from apps.media.storage import get_rendition_root_url
 
 
@@ -22,12 +23,12 @@ class MediaCoverSerializer(ReadOnlyModelSerializer[Media]):
         fields = ["thumb_url", "blurhash"]
         read_only_fields = fields
 
-    def get_thumb_url(self, media: Media) -> str | None:
+    def get_thumb_url(self, media: Media | MediaRow) -> str | None:
         is_video = media.kind == MediaKind.VIDEO
         filename = output.POSTER_FILENAME if is_video else output.THUMBNAIL_FILENAME
         return self._build_rendition_url(media, filename)
 
-    def _build_rendition_url(self, media: Media, filename: str) -> str | None:
+    def _build_rendition_url(self, media: Media | MediaRow, filename: str) -> str | None:
         if media.state != MediaState.READY:
             return None
         return f"{self._rendition_root_url}{media.storage_id}/{filename}"
@@ -66,18 +67,18 @@ class MediaSerializer(MediaCoverSerializer):
         ]
         read_only_fields = fields
 
-    def get_url(self, media: Media) -> str | None:
+    def get_url(self, media: Media | MediaRow) -> str | None:
         is_video = media.kind == MediaKind.VIDEO
         filename = output.VIDEO_FILENAME if is_video else output.PHOTO_FILENAME
         return self._build_rendition_url(media, filename)
 
-    def get_low_bitrate_url(self, media: Media) -> str | None:
+    def get_low_bitrate_url(self, media: Media | MediaRow) -> str | None:
         if media.kind != MediaKind.VIDEO:
             return None
         return self._build_rendition_url(media, output.LOW_BITRATE_VIDEO_FILENAME)
 
     @extend_schema_field(serializers.ChoiceField(MediaErrorCode.choices, allow_null=True))
-    def get_error_code(self, media: Media) -> str | None:
+    def get_error_code(self, media: Media | MediaRow) -> str | None:
         return media.error_code or None
 
 

@@ -1,7 +1,12 @@
+from datetime import UTC, datetime
+from uuid import uuid4
+
+from django.utils.translation import gettext_lazy
 from rest_framework import serializers
+from rest_framework.renderers import JSONRenderer
 
 from apps.accounts.models import User
-from apps.core.renderers import camelize_keys
+from apps.core.renderers import CamelCaseJSONRenderer, camelize_keys
 from apps.core.serializers import ReadOnlyModelSerializer
 
 
@@ -29,3 +34,9 @@ def test_camelize_keys_converts_nested_keys_and_no_values():
         "nextCursor": "a_b",
         "results": [{"areaM2": 1, "durationS": [2, {"isOk": None}]}],
     }
+
+
+def test_renderer_encodes_values_like_the_standard_renderer():
+    values = ['فيلا "1"', 46.5, uuid4(), datetime(2027, 1, 1, tzinfo=UTC), gettext_lazy("Villa")]
+
+    assert CamelCaseJSONRenderer().render(values) == JSONRenderer().render(values)

@@ -15,7 +15,7 @@ class VisibleMediaSerializer(serializers.ListSerializer[Media]):
 
     def get_attribute(self, instance: Any) -> Any:
         if instance.owner_id == self.context["request"].user.pk:
-            return instance.media.all()
+            return instance.media_rows
         is_active = instance.status == ListingStatus.ACTIVE
         return instance.get_ready_media() if is_active else instance.cover_photos
 

@@ -48,6 +48,15 @@ def test_disabled_city_hides_its_listings(guest_client):
     assert list_routes_showing(guest_client, listing) == set()
 
 
+def test_enabling_a_city_applies_to_the_next_request(guest_client):
+    listing = ListingFactory(show_phone=True)
+    City.objects.update(enabled=False)
+    guest_client.get("/listings")
+    City.objects.update(enabled=True)
+
+    assert "feed" in list_routes_showing(guest_client, listing)
+
+
 def test_block_hides_listings_from_the_blocker(user_client, user):
     listing = ListingFactory(show_phone=True)
     UserBlockFactory(blocker=user, blocked=listing.owner)
