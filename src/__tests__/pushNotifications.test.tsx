@@ -29,6 +29,16 @@ it('shows and acknowledges a notification', async () => {
   expect(getSentData('notification:ack')).toEqual([{ id: notification.id }]);
 });
 
+it('keeps the digit groups of a phone number in order in an Arabic body', async () => {
+  const { presenter } = await renderChat({ path: '/messages' });
+
+  await receiveFrame('notification:new', { ...notification, body: 'رقمي 050 123 4567' });
+
+  expect(presenter.showNotification.mock.lastCall[0].body).toBe(
+    'رقمي \u2066050\u00A0123\u00A04567\u2069',
+  );
+});
+
 it('leaves a notification unacknowledged when it may not be shown', async () => {
   const { presenter } = await renderChat({ path: '/messages' });
   presenter.showNotification.mockResolvedValue(false);

@@ -1,3 +1,4 @@
+import { formatMessagePreview } from '@/lib/chat/messageLinks';
 import { sendFrame, subscribeToFrames } from '@/lib/socket/appSocket';
 import { saveDeviceToken } from '@/services/deviceTokens';
 import type { Schemas } from '@/types/api';
@@ -14,7 +15,8 @@ export function createSocketPushGateway(
     // The server deletes the device token together with the bearer token.
     unregister: presenter.dismissAllNotifications,
     onReceive: (handler) =>
-      subscribeToFrames('notification:new', async (notification) => {
+      subscribeToFrames('notification:new', async (payload) => {
+        const notification = { ...payload, body: formatMessagePreview(payload.body) };
         const isDelivered =
           handler(notification) === 'suppress' || (await presenter.showNotification(notification));
         // Without an acknowledgement, the server falls back to email or SMS.
