@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildPage, buildUser } from '@/testing/builders';
+import { buildNotification } from '@/testing/chatBuilders';
 import { buildErrorResponse, mockRoute } from '@/testing/fakeApi';
 import { acceptSocket, receiveFrame } from '@/testing/fakeWebSocket';
 import { buildInspection } from '@/testing/inspectionBuilders';
@@ -48,11 +49,7 @@ describe('status page', () => {
     await advanceTime(5_000);
     mockRoute(`GET ${path}`, buildInspection('confirmed'));
 
-    await receiveFrame('notification:new', {
-      id: crypto.randomUUID(),
-      kind: 'inspection_updated',
-      path,
-    });
+    await receiveFrame('notification:new', buildNotification({ kind: 'inspection_updated', path }));
 
     expect(await screen.findByLabelText('Confirmed: Current step')).toBeOnTheScreen();
   });
