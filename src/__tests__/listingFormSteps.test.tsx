@@ -10,6 +10,7 @@ import { mockMediaApi } from '@/testing/fakeMediaApi';
 import { renderDraft } from '@/testing/listingForm';
 import { pressByRole } from '@/testing/pressByRole';
 import { renderApp } from '@/testing/renderApp';
+import { advanceTime } from '@/testing/timers';
 
 beforeEach(() => {
   mockMediaApi();
@@ -167,6 +168,16 @@ describe('location', () => {
     await pressByRole('radio', 'Al Narjis');
 
     expect(await screen.findByRole('button', { name: 'Next', disabled: false })).toBeOnTheScreen();
+  });
+
+  it('keeps the pin when a camera animation stalls before reaching it', async () => {
+    await renderDraft({ step: 'location' });
+    const { pin } = getDraftValues();
+
+    getFakeMapProps().onCameraChange({ center: { lat: 24.86, lng: 46.66 }, zoom: 11 });
+    await advanceTime(1_000);
+
+    expect(getDraftValues().pin).toEqual(pin);
   });
 
   it('blocks the next step for a pin outside every enabled city', async () => {

@@ -39,6 +39,7 @@ export function getFakeMapProps() {
 
 /** Pans the map to `center`, and waits until it is at rest. */
 export async function moveFakeMap(center, zoom = getFakeMapProps().camera.zoom) {
+  getFakeMapProps().onTouchStart();
   getFakeMapProps().onCameraChange({ center, zoom });
   await advanceTime(CAMERA_DEBOUNCE_MS);
 }

@@ -31,7 +31,14 @@ export function BrowserMapView(props: MapViewProps) {
 
   return (
     <>
-      <div ref={containerRef} data-testid="map" style={{ flex: 1 }} />
+      <div
+        ref={containerRef}
+        data-testid="map"
+        style={{ flex: 1 }}
+        onPointerDown={props.onTouchStart}
+        onWheel={props.onTouchStart}
+        onKeyDown={props.onTouchStart}
+      />
       {map && <AreaLabels map={map} markers={markers} locale={locale} />}
       {map &&
         markers.map((marker, index) => (

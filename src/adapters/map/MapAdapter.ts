@@ -27,6 +27,8 @@ export interface MapViewProps {
   bottomInset: number;
   onLoad: () => void;
   onError: () => void;
+  /** The user has touched the map, so the movements that follow may be theirs. */
+  onTouchStart: () => void;
   /** Reports the end of every movement, and may report its frames too. */
   onCameraChange: (camera: MapCamera) => void;
   onMarkerPress?: (markerId: string) => void;

@@ -1,5 +1,6 @@
 import { Camera, type CameraStop, type MapState, MapView, StyleURL } from '@rnmapbox/maps';
 import { type ComponentRef, useEffect, useRef } from 'react';
+import { View } from 'react-native';
 
 import { MAX_ZOOM, MIN_ZOOM } from '@/lib/map/mapGeometry';
 import type { MapCamera } from '@/types/geo';
@@ -36,38 +37,40 @@ export function MapboxMapView(props: MapViewProps) {
   }
 
   return (
-    <MapView
-      style={{ flex: 1 }}
-      styleURL={STYLE_URLS[colorScheme]}
-      localizeLabels={{ locale }}
-      projection="mercator"
-      // Android's default SurfaceView ignores rounded corners and screen transitions.
-      surfaceView={false}
-      requestDisallowInterceptTouchEvent={isInteractive}
-      scrollEnabled={isInteractive}
-      zoomEnabled={isInteractive}
-      pitchEnabled={false}
-      rotateEnabled={false}
-      scaleBarEnabled={false}
-      logoPosition={{ bottom: ornamentBottom, left: ORNAMENT_MARGIN }}
-      attributionPosition={{ bottom: ornamentBottom, right: ORNAMENT_MARGIN }}
-      onDidFinishLoadingMap={props.onLoad}
-      onMapLoadingError={props.onError}
-      onCameraChanged={handleCameraChanged}
-      onPress={() => props.onPress?.()}
-    >
-      <Camera
-        ref={cameraRef}
-        defaultSettings={createCameraStop(camera)}
-        minZoomLevel={MIN_ZOOM}
-        maxZoomLevel={MAX_ZOOM}
-      />
-      <MapboxPinImages colorScheme={colorScheme} />
-      <MapboxMarkers
-        markers={markers}
-        colorScheme={colorScheme}
-        onMarkerPress={props.onMarkerPress}
-      />
-    </MapView>
+    <View className="flex-1" onTouchStart={props.onTouchStart}>
+      <MapView
+        style={{ flex: 1 }}
+        styleURL={STYLE_URLS[colorScheme]}
+        localizeLabels={{ locale }}
+        projection="mercator"
+        // Android's default SurfaceView ignores rounded corners and screen transitions.
+        surfaceView={false}
+        requestDisallowInterceptTouchEvent={isInteractive}
+        scrollEnabled={isInteractive}
+        zoomEnabled={isInteractive}
+        pitchEnabled={false}
+        rotateEnabled={false}
+        scaleBarEnabled={false}
+        logoPosition={{ bottom: ornamentBottom, left: ORNAMENT_MARGIN }}
+        attributionPosition={{ bottom: ornamentBottom, right: ORNAMENT_MARGIN }}
+        onDidFinishLoadingMap={props.onLoad}
+        onMapLoadingError={props.onError}
+        onCameraChanged={handleCameraChanged}
+        onPress={() => props.onPress?.()}
+      >
+        <Camera
+          ref={cameraRef}
+          defaultSettings={createCameraStop(camera)}
+          minZoomLevel={MIN_ZOOM}
+          maxZoomLevel={MAX_ZOOM}
+        />
+        <MapboxPinImages colorScheme={colorScheme} />
+        <MapboxMarkers
+          markers={markers}
+          colorScheme={colorScheme}
+          onMarkerPress={props.onMarkerPress}
+        />
+      </MapView>
+    </View>
   );
 }

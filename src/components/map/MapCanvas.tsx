@@ -75,6 +75,7 @@ export function MapCanvas({
             bottomInset={insets.bottom}
             onLoad={loading.handleLoad}
             onError={loading.handleError}
+            onTouchStart={cameraHandlers.handleTouchStart}
             onCameraChange={(camera) => {
               // A loading map reports its style's default camera.
               if (loading.status === 'loaded') cameraHandlers.handleCameraChange(camera);

@@ -13,6 +13,7 @@ interface MapCameraState {
   /** Where the user left the map since the last target, once it came to rest. */
   userCamera: MapCamera | null;
   handleLayout: (event: LayoutChangeEvent) => void;
+  handleTouchStart: () => void;
   handleCameraChange: (camera: MapCamera) => void;
 }
 
@@ -22,6 +23,7 @@ export function useMapCamera(target: MapTarget, insets: MapInsets): MapCameraSta
   const size = measuredSize ?? windowSize;
   const isMeasured = measuredSize !== null;
   const debounceTimeout = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const lastTouchedTarget = useRef<MapTarget>(undefined);
 
   const createState = () => ({
     target,
@@ -51,7 +53,12 @@ export function useMapCamera(target: MapTarget, insets: MapInsets): MapCameraSta
       // A hidden screen measures as empty.
       if (layout.width > 0 && layout.height > 0) setMeasuredSize(layout);
     },
+    handleTouchStart: () => {
+      lastTouchedTarget.current = target;
+    },
     handleCameraChange: (camera) => {
+      // Before a touch, this is the animation to `target`, which can stall or be interrupted.
+      if (lastTouchedTarget.current !== target) return;
       clearTimeout(debounceTimeout.current);
       debounceTimeout.current = setTimeout(() => handleCameraRest(camera), CAMERA_DEBOUNCE_MS);
     },

@@ -30,6 +30,7 @@ async function renderMap(overrides = {}) {
     bottomInset: 0,
     onLoad: jest.fn(),
     onError: jest.fn(),
+    onTouchStart: jest.fn(),
     onCameraChange: jest.fn(),
     onMarkerPress: jest.fn(),
     ...overrides,
@@ -37,7 +38,9 @@ async function renderMap(overrides = {}) {
   render(<adapter.MapView {...props} />);
   await act(async () => {});
   if (screen.toJSON()) {
-    fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 390, height: 780 } } });
+    fireEvent(screen.UNSAFE_getByType(MapView).children[0], 'layout', {
+      nativeEvent: { layout: { width: 390, height: 780 } },
+    });
   }
   const updateProps = (changes) =>
     act(async () => screen.rerender(<adapter.MapView {...props} {...changes} />));
@@ -118,6 +121,14 @@ it('reports the nearest of the markers under a press', async () => {
   onMapboxShapeSourcePress(createNativeEvent('press', { ...JSON.parse(shape), coordinates }));
 
   expect(onMarkerPress.mock.calls).toEqual([['cluster']]);
+});
+
+it('reports a touch', async () => {
+  const { onTouchStart } = await renderMap();
+
+  screen.root.props.onTouchStart();
+
+  expect(onTouchStart).toHaveBeenCalled();
 });
 
 it('reports a camera change', async () => {

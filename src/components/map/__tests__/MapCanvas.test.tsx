@@ -11,6 +11,7 @@ it('reports only the end of a gesture', async () => {
   const onUserMove = jest.fn();
   await renderInApp(<MapCanvas target={TARGET} onUserMove={onUserMove} />);
 
+  getFakeMapProps().onTouchStart();
   getFakeMapProps().onCameraChange({ center: { lat: 24.75, lng: 46.7 }, zoom: 12 });
   await moveFakeMap({ lat: 24.8, lng: 46.7 });
 
